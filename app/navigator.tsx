@@ -1,0 +1,60 @@
+import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { CollectionForm } from "@/components/eggs/collection-form";
+import { EntryForm } from "@/components/finance/entry-form";
+import { EventForm } from "@/components/flock/event-form";
+import { TroubleBoundary } from "@/components/recovery/trouble-boundary";
+import { ReminderForm } from "@/components/reminders/reminder-form";
+import { CurrencyForm } from "@/components/settings/currency-form";
+import { ResetForm } from "@/components/settings/reset-form";
+import { ConfirmScope } from "@/components/ui/confirm";
+import { Layer } from "@/components/ui/layer";
+import { usePalette } from "@/hooks/appearance";
+import type { RootRoutes } from "@/hooks/routes";
+import { Tabs } from "./tabs";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const SHEET = {
+  presentation: "transparentModal",
+  animation: "fade",
+  animationDuration: 150,
+  contentStyle: { backgroundColor: "transparent" },
+} as const;
+
+/** The tabs have a boundary of their own, so that a failed read under a form cannot lose what was typed. */
+function GuardedTabs(): ReactNode {
+  return (
+    <Layer state={useIsFocused() ? "front" : "covered"}>
+      <TroubleBoundary>
+        <Tabs />
+      </TroubleBoundary>
+    </Layer>
+  );
+}
+
+export function Navigator(): ReactNode {
+  const { page, card, ink, line, primary } = usePalette();
+  const colors = { ...DefaultTheme.colors, background: page, card, text: ink, border: line, primary };
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ConfirmScope>{children}</ConfirmScope>}
+      >
+        <Stack.Screen name="Tabs" component={GuardedTabs} />
+        <Stack.Group screenOptions={SHEET}>
+          <Stack.Screen name="CollectionForm">
+            {({ route }) => <CollectionForm {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="EventForm">{({ route }) => <EventForm {...route.params} />}</Stack.Screen>
+          <Stack.Screen name="EntryForm">{({ route }) => <EntryForm {...route.params} />}</Stack.Screen>
+          <Stack.Screen name="ReminderForm">{({ route }) => <ReminderForm {...route.params} />}</Stack.Screen>
+          <Stack.Screen name="CurrencyForm" component={CurrencyForm} />
+          <Stack.Screen name="ResetForm" component={ResetForm} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

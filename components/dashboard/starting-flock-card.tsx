@@ -1,0 +1,19 @@
+import Bird from "lucide-react-native/icons/bird";
+import type { ReactNode } from "react";
+import { Card } from "@/components/ui/card";
+import { MenuRow } from "@/components/ui/rows";
+import { useRoutes } from "@/hooks/routes";
+
+export function StartingFlockCard(): ReactNode {
+  const routes = useRoutes();
+  return (
+    <Card className="rounded-2xl border-primary">
+      <MenuRow
+        label="Set your starting flock"
+        hint="Your females give the laying rate."
+        icon={Bird}
+        onPress={() => routes.navigate("EventForm", { type: "initial" })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { openSettings } from "expo-linking";
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useScreenState } from "@/hooks/screen-state";
+
+export function AlertsOffBanner(): ReactNode {
+  const alertsOff = useScreenState((state) => state.alertsOff);
+  const inBrowser = Platform.OS === "web";
+  if (!alertsOff && !inBrowser) return null;
+  return (
+    <Card className="mt-4 border-eggs">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={BellOff} accent="eggs" size={40} />
+        <View className="flex-1">
+          <Text variant="strong">Alerts are off</Text>
+          <Text variant="small" tone="soft">
+            {inBrowser
+              ? "Alerts need the phone app."
+              : "Reminders are saved, but the phone will not ring for them."}
+          </Text>
+        </View>
+      </View>
+      {!inBrowser && <Button label="Open system settings" variant="outline" onPress={openSettings} />}
+    </Card>
+  );
+}

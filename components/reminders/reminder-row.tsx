@@ -1,0 +1,63 @@
+import type { LucideIcon } from "lucide-react-native";
+import Bell from "lucide-react-native/icons/bell";
+import Egg from "lucide-react-native/icons/egg";
+import Pill from "lucide-react-native/icons/pill";
+import SprayCan from "lucide-react-native/icons/spray-can";
+import Wheat from "lucide-react-native/icons/wheat";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { IconTile } from "@/components/ui/icon";
+import { Problem } from "@/components/ui/problem";
+import { Text } from "@/components/ui/text";
+import { Toggle } from "@/components/ui/toggle";
+import { useNow } from "@/hooks/clock";
+import { useAttempt } from "@/hooks/use-attempt";
+import { enableReminder } from "@/hooks/writes";
+import { describeFiring, describeRecurrence, nextFiring, type Reminder } from "@/lib/rules/reminders";
+
+const TASK_ICONS: Record<Reminder["taskType"], LucideIcon> = {
+  feeding: Wheat,
+  medication: Pill,
+  cleaning: SprayCan,
+  collection: Egg,
+  other: Bell,
+};
+
+export function ReminderRow({
+  reminder,
+  onEdit,
+}: {
+  reminder: Reminder;
+  onEdit(reminder: Reminder): void;
+}): ReactNode {
+  const { id, title, enabled } = reminder;
+  const now = useNow();
+  const { run, problem } = useAttempt();
+  const firing = nextFiring(reminder, now);
+  const accent = enabled && firing ? "primary" : "soft";
+  return (
+    <View className="border-b border-line py-3">
+      <View className="flex-row items-center gap-3">
+        <Pressable
+          role="button"
+          testID="reminders.row"
+          onPress={() => onEdit(reminder)}
+          className="min-h-12 flex-1 flex-row items-center gap-3 active:opacity-60"
+        >
+          <IconTile icon={TASK_ICONS[reminder.taskType]} accent={accent} size={40} />
+          <View className="flex-1">
+            <Text variant="strong">{title}</Text>
+            <Text variant="small" tone="soft">
+              {describeRecurrence(reminder)}
+            </Text>
+            <Text variant="label" tone={accent}>
+              {!firing ? "Done" : enabled ? `Next: ${describeFiring(firing, now)}` : "Off"}
+            </Text>
+          </View>
+        </Pressable>
+        {firing && <Toggle label={title} on={enabled} onChange={(on) => run(() => enableReminder(id, on))} />}
+      </View>
+      <Problem message={problem} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Accent } from "@/constants/palette";
+import { usePalette } from "@/hooks/appearance";
+import { classes, TINT } from "./classes";
+import type { Tone } from "./text";
+
+type IconProps = { icon: LucideIcon; tone?: Tone; size?: number };
+
+export function Icon({ icon: Glyph, tone = "ink", size = 20 }: IconProps): ReactNode {
+  return <Glyph aria-hidden color={usePalette()[tone]} size={size} />;
+}
+
+type TileProps = { icon: LucideIcon; accent: Accent; size?: number; round?: boolean };
+
+export function IconTile({ icon, accent, size = 32, round = false }: TileProps): ReactNode {
+  return (
+    <View
+      className={classes("items-center justify-center", round ? "rounded-full" : "rounded-xl", TINT[accent])}
+      style={{ width: size, height: size }}
+    >
+      <Icon icon={icon} tone={accent} size={size / 2} />
+    </View>
+  );
+}

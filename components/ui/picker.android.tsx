@@ -1,0 +1,28 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { formatDay } from "@/lib/rules/days";
+import { classes } from "./classes";
+import { inputBox } from "./field-frame";
+import { Icon } from "./icon";
+import { nativePickerOptions, type PickerProps } from "./picker-props";
+import { Text } from "./text";
+
+export function Picker(props: PickerProps): ReactNode {
+  const { label, mode, value, invalid } = props;
+  const shown = mode === "date" ? formatDay(value) : value;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={shown}
+      onPress={() => DateTimePickerAndroid.open({ ...nativePickerOptions(props), is24Hour: true })}
+      className={classes(inputBox(invalid), "flex-row items-center justify-between gap-2 active:opacity-70")}
+    >
+      <Text className="shrink">{shown}</Text>
+      <Icon icon={mode === "date" ? Calendar : Clock} tone="soft" size={16} />
+    </Pressable>
+  );
+}

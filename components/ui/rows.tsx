@@ -1,0 +1,57 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import type { Accent } from "@/constants/palette";
+import { Icon, IconTile } from "./icon";
+import { Text, type Tone } from "./text";
+
+type MenuRowProps = {
+  label: string;
+  hint: string;
+  icon: LucideIcon;
+  accent?: Accent;
+  value?: string;
+  onPress(): void;
+};
+
+export function MenuRow({ label, hint, icon, accent = "primary", value, onPress }: MenuRowProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={() => onPress()}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
+    >
+      <IconTile icon={icon} accent={accent} size={40} />
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        <Text variant="small" tone="soft">
+          {hint}
+        </Text>
+      </View>
+      {value ? <Text variant="amount">{value}</Text> : <Icon icon={ChevronRight} tone="soft" />}
+    </Pressable>
+  );
+}
+
+type FigureRowProps = { label: string; detail?: string; figure: string | number; tone?: Tone };
+
+export function FigureRow({ label, detail, figure, tone }: FigureRowProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="max-w-full">
+        <Text variant="label">{label}</Text>
+        {detail && (
+          <Text variant="note" tone="soft">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Text variant="strong" tone={tone} className="max-w-full">
+        {figure}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./button";
+import { Heading } from "./text";
+
+type Props = { title: string; onBack?(): void; children: ReactNode };
+
+export function Screen({ title, onBack, children }: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <View className="min-h-14 flex-row items-center border-b border-line px-4">
+        {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} className="-ml-3" />}
+        <Heading level={1} variant="title" tone="primary" className="flex-1">
+          {title}
+        </Heading>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function ScrollingPage({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-6 p-4">
+      {children}
+    </ScrollView>
+  );
+}

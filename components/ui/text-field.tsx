@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { TextInput, type TextInputProps } from "react-native";
+import { usePalette } from "@/hooks/appearance";
+import { classes } from "./classes";
+import { type Bound, FieldFrame, inputBox } from "./field-frame";
+
+type InputProps = TextInputProps & { label: string; invalid: boolean };
+
+export function Input({ label, invalid, className, ...props }: InputProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      autoComplete="off"
+      placeholderTextColor={palette.soft}
+      // A line height, which Tailwind's named sizes bring, pushes an iOS input's text off centre.
+      className={classes(inputBox(invalid), "py-2 font-body text-[1rem] text-ink", className)}
+      {...props}
+    />
+  );
+}
+
+type Props<Typed extends FieldValues, Draft> = Bound<Typed, Draft, string> &
+  TextInputProps & { label: string };
+
+export function TextField<Typed extends FieldValues, Draft>({
+  control,
+  name,
+  label,
+  ...input
+}: Props<Typed, Draft>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      <Input
+        label={label}
+        invalid={fieldState.invalid}
+        value={field.value}
+        onChangeText={field.onChange}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}

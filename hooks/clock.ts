@@ -1,0 +1,47 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { type Day, localDay } from "@/lib/rules/days";
+import { markStale } from "./query-client";
+
+const MINUTE_MS = 60_000;
+
+const useClock = create<{ now: Date }>(() => ({ now: new Date() }));
+
+export const useToday = (): Day => useClock(({ now }) => localDay(now));
+
+/** Moves once a minute. A write reads the clock itself. */
+export const useNow = (): Date => useClock(({ now }) => now);
+
+export function readClock(): void {
+  useClock.setState({ now: new Date() });
+  markStale("clock");
+}
+
+export function useOnForeground(listener: () => void): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") listener();
+    });
+    return () => subscription.remove();
+  }, [listener]);
+}
+
+/** Ticks each minute rather than sleeping until midnight, so that a changed clock is followed too. */
+export function useRunningClock(): void {
+  useOnForeground(readClock);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const waitForNextMinute = () => {
+      timer = setTimeout(
+        () => {
+          readClock();
+          waitForNextMinute();
+        },
+        MINUTE_MS - (Date.now() % MINUTE_MS),
+      );
+    };
+    waitForNextMinute();
+    return () => clearTimeout(timer);
+  }, []);
+}

@@ -1,0 +1,5 @@
+import { createDatabase } from "./database";
+import { currentFileName } from "./farm-file";
+
+/** The app's one database. */
+export const farm = createDatabase(currentFileName);

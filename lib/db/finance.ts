@@ -1,0 +1,83 @@
+import { type Day, type DayRange, localDay, type Month, rangeOfMonth } from "@/lib/rules/days";
+import {
+  type EntryDraft,
+  entryDateProblem,
+  entryDraft,
+  type FinanceEntry,
+  occurrenceDates,
+  type Subtotal,
+  type Totals,
+  totalsOf,
+} from "@/lib/rules/finance";
+import { matchesOwned } from "@/lib/rules/links";
+import { accept, Refusal, refuseIf } from "@/lib/rules/refusal";
+import type { Reader, Writer } from "./connection";
+import { deleteEvent } from "./flock";
+import { identity, newId } from "./table";
+import { financeEntries } from "./tables";
+
+export type EntryDeletion = "this one" | "this and following" | "both";
+
+/** Gives every entry written: one, or a whole series. */
+export async function saveEntry(
+  sql: Writer,
+  draft: EntryDraft,
+  now: Date,
+  id?: string,
+): Promise<FinanceEntry[]> {
+  const { repeat, occurrences, ...checked } = accept(entryDraft, draft);
+  const stored = id === undefined ? undefined : await financeEntries.get(sql, id);
+  refuseIf(entryDateProblem(checked.date, stored, localDay(now)), "date");
+  if (stored?.flockEventId && !matchesOwned(checked, stored)) {
+    throw new Refusal("Change the kind, amount and date on the linked flock event");
+  }
+
+  const seriesId = repeat === "none" ? null : newId();
+  const entries = stored
+    ? [{ ...stored, ...checked, ...identity(now, stored) }]
+    : occurrenceDates(draft).map((date) => ({
+        ...checked,
+        ...identity(now),
+        date,
+        seriesId,
+        flockEventId: null,
+      }));
+  await financeEntries.put(sql, entries);
+  return entries;
+}
+
+export async function deleteEntry(sql: Writer, id: string, reach: EntryDeletion = "this one"): Promise<void> {
+  const { flockEventId, seriesId, date } = await financeEntries.get(sql, id);
+  if (reach === "both" && flockEventId !== null) return deleteEvent(sql, flockEventId, "delete");
+  if (reach === "this and following" && seriesId !== null) {
+    return sql.run("DELETE FROM financeEntries WHERE seriesId = ? AND date >= ?", seriesId, date);
+  }
+  return financeEntries.remove(sql, id);
+}
+
+export const readEntry = financeEntries.get;
+
+export function readMonthEntries(sql: Reader, month: Month): Promise<FinanceEntry[]> {
+  const { from, to } = rangeOfMonth(month);
+  return sql.all(
+    `SELECT ${financeEntries.fields} FROM financeEntries WHERE date BETWEEN ? AND ?
+     ORDER BY date DESC, rowid DESC`,
+    from,
+    to,
+  );
+}
+
+/** The source of every money figure. Scheduled entries are left out until their date. */
+export function readSubtotals(sql: Reader, { from, to }: DayRange, today: Day): Promise<Subtotal[]> {
+  return sql.all(
+    `SELECT substr(date, 1, 7) AS month, kind, category, SUM(amountCents) AS amountCents
+     FROM financeEntries WHERE date BETWEEN ? AND MIN(?, ?) GROUP BY month, kind, category ORDER BY month`,
+    from,
+    to,
+    today,
+  );
+}
+
+export async function readMonthTotals(sql: Reader, month: Month, today: Day): Promise<Totals> {
+  return totalsOf(await readSubtotals(sql, rangeOfMonth(month), today));
+}

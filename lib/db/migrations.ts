@@ -1,0 +1,73 @@
+/** Version n is the first n scripts. A released script is never edited: add another. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    currencySymbol TEXT NOT NULL,
+    permissionAsked INTEGER NOT NULL CHECK (permissionAsked IN (0, 1)),
+    schemaVersion INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO settings VALUES (1, '$', 0, 1);
+
+  CREATE TABLE eggCollections (
+    id TEXT PRIMARY KEY,
+    collectedAt TEXT NOT NULL,
+    good INTEGER NOT NULL CHECK (good >= 0),
+    cracked INTEGER NOT NULL CHECK (cracked >= 0),
+    broken INTEGER NOT NULL CHECK (broken >= 0),
+    note TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    day TEXT NOT NULL CHECK (day = substr(collectedAt, 1, 10)),
+    minute INTEGER NOT NULL CHECK (minute = unixepoch(collectedAt) / 60),
+    CHECK (good + cracked + broken >= 1)
+  ) STRICT;
+  CREATE INDEX eggsByDay ON eggCollections (day, minute, good, cracked, broken);
+
+  CREATE TABLE flockEvents (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL CHECK (type IN ('initial', 'purchase', 'birth', 'sale', 'donation', 'death')),
+    occurredAt TEXT NOT NULL,
+    females INTEGER NOT NULL CHECK (females >= 0),
+    males INTEGER NOT NULL CHECK (males >= 0),
+    unitPriceCents INTEGER CHECK (unitPriceCents > 0),
+    note TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    day TEXT NOT NULL CHECK (day = substr(occurredAt, 1, 10)),
+    minute INTEGER NOT NULL CHECK (minute = unixepoch(occurredAt) / 60),
+    CHECK (females + males >= 1)
+  ) STRICT;
+  CREATE INDEX flockByMinute ON flockEvents (minute, type, females, males);
+  CREATE INDEX flockByDay ON flockEvents (day, type, females, males);
+  CREATE INDEX flockByType ON flockEvents (type, minute);
+
+  CREATE TABLE financeEntries (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL CHECK (kind IN ('income', 'expense')),
+    category TEXT NOT NULL,
+    amountCents INTEGER NOT NULL CHECK (amountCents > 0),
+    date TEXT NOT NULL,
+    description TEXT,
+    seriesId TEXT,
+    flockEventId TEXT UNIQUE REFERENCES flockEvents (id) ON DELETE SET NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX financeByDate ON financeEntries (date, kind, category, amountCents);
+  CREATE INDEX financeBySeries ON financeEntries (seriesId, date) WHERE seriesId IS NOT NULL;
+
+  CREATE TABLE reminders (
+    id TEXT PRIMARY KEY,
+    title TEXT NOT NULL,
+    taskType TEXT NOT NULL,
+    time TEXT NOT NULL,
+    recurrence TEXT NOT NULL CHECK (recurrence IN ('once', 'daily', 'weekly', 'monthly')),
+    weekday INTEGER CHECK (weekday BETWEEN 1 AND 7),
+    monthDay INTEGER CHECK (monthDay BETWEEN 1 AND 28),
+    startDate TEXT NOT NULL,
+    enabled INTEGER NOT NULL CHECK (enabled IN (0, 1)),
+    notificationIds TEXT NOT NULL DEFAULT '[]'
+  ) STRICT;
+  `,
+];

@@ -1,0 +1,43 @@
+import { z } from "zod/v3";
+import { count, note, stamp, type Stored } from "./fields";
+import type { Separators } from "./numerals";
+import type { Stamp, WallClock } from "./stamps";
+import { type Reading, typedCount, typedNote, typedStamp } from "./typed-fields";
+
+export const MAX_EGGS = 5000;
+export const EGG_GRADES = ["good", "cracked", "broken"] as const;
+
+export type EggGrade = (typeof EGG_GRADES)[number];
+export type EggCounts = Record<EggGrade, number>;
+
+export const eggTotal = ({ good, cracked, broken }: EggCounts): number => good + cracked + broken;
+
+export const collectionDraft = z
+  .object({ collectedAt: stamp, good: count, cracked: count, broken: count, note })
+  .refine((counts) => eggTotal(counts) >= 1, { path: ["good"], message: "Enter at least 1 egg" })
+  .refine((counts) => eggTotal(counts) <= MAX_EGGS, {
+    path: ["good"],
+    message: "One collection holds at most 5,000 eggs in total",
+  });
+
+export type CollectionDraft = z.infer<typeof collectionDraft>;
+export type EggCollection = CollectionDraft & Stored;
+export type TypedCollection = Record<EggGrade | "note", string> & { collectedAt: WallClock };
+
+export function collectionForm(
+  shown: Stamp,
+  separators: Separators,
+  now: Date,
+): Reading<TypedCollection, CollectionDraft> {
+  const eggs = typedCount(separators);
+  return z
+    .object({ good: eggs, cracked: eggs, broken: eggs, collectedAt: typedStamp(shown, now), note: typedNote })
+    .pipe(collectionDraft);
+}
+
+/** "30 good · 2 cracked", without the grades that have none. */
+export function describeGrades(counts: EggCounts): string {
+  return EGG_GRADES.filter((grade) => counts[grade] > 0)
+    .map((grade) => `${counts[grade]} ${grade}`)
+    .join(" · ");
+}
