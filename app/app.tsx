@@ -3,6 +3,7 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_900Black } from "@expo-google-fonts/inter/900Black";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import { useLocales } from "expo-localization";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -18,6 +19,8 @@ import { useScheduledAlerts } from "@/hooks/alerts";
 import { ActivePalette } from "@/hooks/appearance";
 import { useRunningClock } from "@/hooks/clock";
 import { queryClient } from "@/hooks/query-client";
+import { PhoneSeparators } from "@/hooks/settings";
+import { separatorsFrom } from "@/lib/rules/numerals";
 import { Navigator } from "./navigator";
 
 const FONTS = {
@@ -28,6 +31,7 @@ const FONTS = {
 
 export function App(): ReactNode {
   const palette = palettes[useColorScheme() === "dark" ? "dark" : "light"];
+  const [{ decimalSeparator, digitGroupingSeparator }] = useLocales();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // A browser swaps fonts in when they arrive. A phone keeps the font that a text was first drawn in.
   const ready = fontsLoaded || fontError !== null || Platform.OS === "web";
@@ -47,7 +51,9 @@ export function App(): ReactNode {
           <ActivePalette value={palette}>
             <StatusBar style="auto" />
             <TroubleBoundary>
-              <Navigator />
+              <PhoneSeparators value={separatorsFrom(decimalSeparator, digitGroupingSeparator)}>
+                <Navigator />
+              </PhoneSeparators>
             </TroubleBoundary>
             <Toasts />
           </ActivePalette>

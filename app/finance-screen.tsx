@@ -12,11 +12,13 @@ import { useLedger } from "@/hooks/queries";
 import { useRoutes } from "@/hooks/routes";
 import { useScreenState } from "@/hooks/screen-state";
 import { useMoneyStyle } from "@/hooks/settings";
+import { useEditors } from "@/hooks/use-editors";
 import { type Month, monthOf, stepMonth } from "@/lib/rules/days";
-import { type FinanceEntry, isScheduled } from "@/lib/rules/finance";
+import { isScheduled } from "@/lib/rules/finance";
 
 export function FinanceScreen(): ReactNode {
   const routes = useRoutes();
+  const { editEntry } = useEditors();
   const today = useToday();
   const money = useMoneyStyle();
   const current = monthOf(today);
@@ -24,7 +26,6 @@ export function FinanceScreen(): ReactNode {
   const ledger = useLedger(month);
 
   const show = (chosen: Month) => useScreenState.setState({ month: chosen === current ? null : chosen });
-  const edit = (entry: FinanceEntry) => routes.navigate("EntryForm", { entry });
 
   return (
     <Screen title="Finance">
@@ -49,7 +50,7 @@ export function FinanceScreen(): ReactNode {
           )
         }
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <EntryRow entry={item} today={today} money={money} onEdit={edit} />}
+        renderItem={({ item }) => <EntryRow entry={item} today={today} money={money} onEdit={editEntry} />}
         empty={{
           icon: Wallet,
           title: "Nothing this month",

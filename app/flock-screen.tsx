@@ -10,7 +10,8 @@ import { useToday } from "@/hooks/clock";
 import { useActiveBirds, useEventPages } from "@/hooks/queries";
 import { useRoutes } from "@/hooks/routes";
 import { useMoneyStyle } from "@/hooks/settings";
-import { EVENT_NAMES, EVENT_TYPES, type EventType, type FlockEvent } from "@/lib/rules/flock";
+import { useEditors } from "@/hooks/use-editors";
+import { EVENT_NAMES, EVENT_TYPES, type EventType } from "@/lib/rules/flock";
 
 const FILTERS = [null, ...EVENT_TYPES];
 
@@ -18,6 +19,7 @@ const filterName = (type: EventType | null): string => (type ? EVENT_NAMES[type]
 
 export function FlockScreen(): ReactNode {
   const routes = useRoutes();
+  const { editEvent } = useEditors();
   const today = useToday();
   const money = useMoneyStyle();
   const [chosen, setChosen] = useState<EventType | null>(null);
@@ -26,8 +28,6 @@ export function FlockScreen(): ReactNode {
   if (chosen && birds?.hasEvents === false) setChosen(null);
   const { pages, loadMore } = useEventPages(chosen);
   const events = birds && pages?.flatMap(({ records }) => records);
-
-  const edit = (event: FlockEvent) => routes.navigate("EventForm", { event });
 
   return (
     <Screen title="Flock">
@@ -52,7 +52,13 @@ export function FlockScreen(): ReactNode {
         }
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <EventRow event={item} isLast={item === events?.at(-1)} today={today} money={money} onEdit={edit} />
+          <EventRow
+            event={item}
+            isLast={item === events?.at(-1)}
+            today={today}
+            money={money}
+            onEdit={editEvent}
+          />
         )}
         onEndReached={loadMore}
         empty={

@@ -44,13 +44,20 @@ export function Navigator(): ReactNode {
         screenLayout={({ children }) => <ConfirmScope>{children}</ConfirmScope>}
       >
         <Stack.Screen name="Tabs" component={GuardedTabs} />
+        {/* Keyed, so that two rows tapped at once cannot leave one record's values in the other's form. */}
         <Stack.Group screenOptions={SHEET}>
           <Stack.Screen name="CollectionForm">
-            {({ route }) => <CollectionForm {...route.params} />}
+            {({ route: { params } }) => <CollectionForm key={params.collection?.id} {...params} />}
           </Stack.Screen>
-          <Stack.Screen name="EventForm">{({ route }) => <EventForm {...route.params} />}</Stack.Screen>
-          <Stack.Screen name="EntryForm">{({ route }) => <EntryForm {...route.params} />}</Stack.Screen>
-          <Stack.Screen name="ReminderForm">{({ route }) => <ReminderForm {...route.params} />}</Stack.Screen>
+          <Stack.Screen name="EventForm">
+            {({ route: { params } }) => <EventForm key={params.event?.id} {...params} />}
+          </Stack.Screen>
+          <Stack.Screen name="EntryForm">
+            {({ route: { params } }) => <EntryForm key={params.entry?.id} {...params} />}
+          </Stack.Screen>
+          <Stack.Screen name="ReminderForm">
+            {({ route: { params } }) => <ReminderForm key={params.reminder?.id} {...params} />}
+          </Stack.Screen>
           <Stack.Screen name="CurrencyForm" component={CurrencyForm} />
           <Stack.Screen name="ResetForm" component={ResetForm} />
         </Stack.Group>

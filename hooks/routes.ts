@@ -15,7 +15,6 @@ export type TabRoutes = {
   More: NavigatorScreenParams<MoreRoutes> | undefined;
 };
 
-/** A form gets its record from the row that was tapped, so it opens without waiting for a read. */
 export type RootRoutes = {
   Tabs: undefined;
   CollectionForm: { collection?: EggCollection };

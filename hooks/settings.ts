@@ -1,8 +1,9 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
-import { useLocales } from "expo-localization";
+import { createContext, use } from "react";
 import { farm } from "@/lib/db/farm";
 import { readSettings } from "@/lib/db/settings";
 import type { MoneyStyle } from "@/lib/rules/money";
+import { type Separators, separatorsFrom } from "@/lib/rules/numerals";
 import { queryClient } from "./query-client";
 import { useScreenState } from "./screen-state";
 
@@ -25,8 +26,10 @@ export function useStoredSettings(): void {
   useQuery({ ...settingsQuery, notifyOnChangeProps: ["error"] });
 }
 
+export const PhoneSeparators = createContext(separatorsFrom(null, null));
+
+export const useSeparators = (): Separators => use(PhoneSeparators);
+
 export function useMoneyStyle(): MoneyStyle {
-  const [{ decimalSeparator, digitGroupingSeparator }] = useLocales();
-  const symbol = useScreenState((state) => state.currencySymbol);
-  return { symbol, decimal: decimalSeparator ?? ".", group: digitGroupingSeparator ?? "," };
+  return { ...useSeparators(), symbol: useScreenState((state) => state.currencySymbol) };
 }

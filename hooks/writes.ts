@@ -56,7 +56,7 @@ export async function addCollection(draft: CollectionDraft): Promise<void> {
   useScreenState.setState(({ collectionsAdded }) => ({ collectionsAdded: collectionsAdded + 1 }));
 }
 
-export function editCollection(id: string, draft: CollectionDraft): Promise<void> {
+export function changeCollection(id: string, draft: CollectionDraft): Promise<void> {
   return write("eggs", (sql, now) => saveCollection(sql, draft, now, id));
 }
 

@@ -38,7 +38,11 @@ function ensureChromium() {
   return findChromium();
 }
 
-const launchChromium = () =>
-  chromium.launch({ executablePath: ensureChromium(), args: ["--disable-gpu", "--disable-quic"] });
+const launchOptions = () => ({ executablePath: ensureChromium(), args: ["--disable-gpu", "--disable-quic"] });
 
-module.exports = { ensureChromium, launchChromium };
+const launchChromium = () => chromium.launch(launchOptions());
+
+const launchWithProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
+
+module.exports = { ensureChromium, launchChromium, launchWithProfile };

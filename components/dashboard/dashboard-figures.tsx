@@ -33,7 +33,7 @@ export function DashboardFigures({ laying, birds, bestDay, onOpenReport }: Props
         accent="eggs"
         figure={today.eggs}
         testID="dashboard.eggs-today"
-        footnote={describeGrades(today) || "None logged yet"}
+        footnote={today.eggs > 0 ? describeGrades(today) : "None logged yet"}
         onPress={() => routes.navigate("Eggs")}
       />
       <RateCard

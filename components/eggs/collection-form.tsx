@@ -8,8 +8,8 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useSheetForm } from "@/components/ui/use-sheet-form";
 import { useToday } from "@/hooks/clock";
-import { useMoneyStyle } from "@/hooks/settings";
-import { addCollection, editCollection } from "@/hooks/writes";
+import { useSeparators } from "@/hooks/settings";
+import { addCollection, changeCollection } from "@/hooks/writes";
 import { formatDay } from "@/lib/rules/days";
 import {
   type CollectionDraft,
@@ -26,7 +26,7 @@ import { sumOfTyped } from "@/lib/rules/typed-fields";
 import { collectionDeletion } from "./deletion";
 
 function LiveTotal({ control }: { control: Control<TypedCollection, unknown, CollectionDraft> }): ReactNode {
-  const total = sumOfTyped(useWatch({ control, name: EGG_GRADES }), useMoneyStyle());
+  const total = sumOfTyped(useWatch({ control, name: EGG_GRADES }), useSeparators());
   return (
     <Text variant="strong" tone="eggs" aria-live="polite">
       Total: {total === null ? NO_FIGURE : counted(total, "egg")}
@@ -36,7 +36,7 @@ function LiveTotal({ control }: { control: Control<TypedCollection, unknown, Col
 
 export function CollectionForm({ collection }: { collection?: EggCollection }): ReactNode {
   const confirm = useConfirm();
-  const separators = useMoneyStyle();
+  const separators = useSeparators();
   const today = useToday();
   const [shown] = useState(() => collection?.collectedAt ?? stampOf(new Date()));
 
@@ -50,7 +50,7 @@ export function CollectionForm({ collection }: { collection?: EggCollection }): 
     },
     schema: (now) => collectionForm(shown, separators, now),
     async save(draft, finish) {
-      await (collection ? editCollection(collection.id, draft) : addCollection(draft));
+      await (collection ? changeCollection(collection.id, draft) : addCollection(draft));
       const day = dayOf(draft.collectedAt);
       finish(`${counted(eggTotal(draft), "egg")} saved${day === today ? "" : ` for ${formatDay(day)}`}`);
     },

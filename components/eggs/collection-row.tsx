@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { classes } from "@/components/ui/classes";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
-import { describeGrades, type EggCollection, eggTotal } from "@/lib/rules/eggs";
+import { useTextScale } from "@/hooks/appearance";
+import { describeGrades, EGG_GRADES, type EggCollection, eggTotal } from "@/lib/rules/eggs";
 import { timeOf } from "@/lib/rules/stamps";
 
 type Props = {
@@ -12,6 +14,7 @@ type Props = {
 };
 
 export function CollectionRow({ collection, onEdit, onDelete }: Props): ReactNode {
+  const largeText = useTextScale() > 1.3;
   return (
     <SwipeRow
       recordId={collection.id}
@@ -19,18 +22,23 @@ export function CollectionRow({ collection, onEdit, onDelete }: Props): ReactNod
       onPress={() => onEdit(collection)}
       onDelete={() => onDelete(collection)}
     >
-      <Text variant="label" className="min-w-[52px] pl-3">
-        {timeOf(collection.collectedAt)}
-      </Text>
-      <View className="flex-1">
-        <Text variant="small" tone="soft">
-          {describeGrades(collection)}
+      <View className={classes("flex-1 gap-x-3 pl-3", !largeText && "flex-row items-center")}>
+        <Text variant="label" className="min-w-11">
+          {timeOf(collection.collectedAt)}
         </Text>
-        {collection.note ? (
-          <Text variant="small" numberOfLines={2}>
-            {collection.note}
+        <View className="shrink">
+          <Text variant="small" tone="soft">
+            {describeGrades(
+              collection,
+              EGG_GRADES.filter((grade) => collection[grade] > 0),
+            )}
           </Text>
-        ) : null}
+          {collection.note ? (
+            <Text variant="small" numberOfLines={2}>
+              {collection.note}
+            </Text>
+          ) : null}
+        </View>
       </View>
       <Text variant="amount" className="pr-3">
         {eggTotal(collection)}

@@ -7,6 +7,7 @@ import { RecordList } from "@/components/ui/record-list";
 import { useToday } from "@/hooks/clock";
 import { useRoutes } from "@/hooks/routes";
 import { useScreenState } from "@/hooks/screen-state";
+import { useEditors } from "@/hooks/use-editors";
 import type { Pages } from "@/hooks/use-farm-query";
 import type { EggPage } from "@/lib/db/eggs";
 import type { EggCollection } from "@/lib/rules/eggs";
@@ -35,6 +36,7 @@ function groupByDay(pages: EggPage[]): Item[] {
 export function EggList({ pages, loadMore }: Pages<EggPage>): ReactNode {
   const routes = useRoutes();
   const confirm = useConfirm();
+  const { editCollection } = useEditors();
   const today = useToday();
   const list = useRef<FlashListRef<Item>>(null);
 
@@ -46,7 +48,6 @@ export function EggList({ pages, loadMore }: Pages<EggPage>): ReactNode {
     [],
   );
 
-  const edit = (collection: EggCollection) => routes.navigate("CollectionForm", { collection });
   const askToDelete = (collection: EggCollection) => confirm(collectionDeletion(collection, announceDone));
   const openFlock = () => routes.navigate("Flock");
 
@@ -58,7 +59,7 @@ export function EggList({ pages, loadMore }: Pages<EggPage>): ReactNode {
       getItemType={(item) => (isCollection(item) ? "collection" : "day")}
       renderItem={({ item }) =>
         isCollection(item) ? (
-          <CollectionRow collection={item} onEdit={edit} onDelete={askToDelete} />
+          <CollectionRow collection={item} onEdit={editCollection} onDelete={askToDelete} />
         ) : (
           <DayHeader farmDay={item} today={today} onOpenFlock={openFlock} />
         )

@@ -3,18 +3,24 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Problem } from "@/components/ui/problem";
 import { Text } from "@/components/ui/text";
-import { useLinkedEvent } from "@/hooks/use-linked-event";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useEditors } from "@/hooks/use-editors";
 
 /** What the flock event owns, read-only, and the way to it. */
 export function LinkedEventCard({ summary, eventId }: { summary: string; eventId: string }): ReactNode {
-  const { open, problem } = useLinkedEvent(eventId);
+  const { switchToEvent } = useEditors();
+  const { run, problem } = useAttempt("Could not open the event, try again");
   return (
     <Card className="gap-2 bg-fill">
       <Text variant="strong">{summary}</Text>
       <Text variant="small" tone="soft">
         Linked to a flock event, which sets the kind, amount and date.
       </Text>
-      <Button label="Open the flock event" variant="outline" onPress={open} />
+      <Button
+        label="Open the flock event"
+        variant="outline"
+        onPress={() => run(() => switchToEvent(eventId))}
+      />
       <Problem message={problem} />
     </Card>
   );

@@ -8,7 +8,7 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { TextField } from "@/components/ui/text-field";
 import { useSheetForm } from "@/components/ui/use-sheet-form";
 import { useToday } from "@/hooks/clock";
-import { useMoneyStyle } from "@/hooks/settings";
+import { useSeparators } from "@/hooks/settings";
 import { removeReminder, storeReminder } from "@/hooks/writes";
 import { weekdayOf } from "@/lib/rules/days";
 import { capitalised } from "@/lib/rules/figures";
@@ -27,7 +27,7 @@ import { Suggestions } from "./suggestions";
 
 export function ReminderForm({ reminder }: { reminder?: Reminder }): ReactNode {
   const confirm = useConfirm();
-  const separators = useMoneyStyle();
+  const separators = useSeparators();
   const today = useToday();
 
   const form = useSheetForm<TypedReminder, ReminderDraft>({

@@ -15,7 +15,7 @@ import {
   type Subtotal,
   totalsOf,
 } from "@/lib/rules/finance";
-import { formatMoney, formatSigned } from "@/lib/rules/money";
+import { formatMoney, formatRoundMoney, formatSigned } from "@/lib/rules/money";
 import { totalsByMonth } from "@/lib/rules/trends";
 
 function CategoryCard({ kind, subtotals }: { kind: EntryKind; subtotals: Subtotal[] }): ReactNode {
@@ -47,7 +47,8 @@ export function FinanceReport({ range, subtotals }: { range: DayRange; subtotals
             { name: "Income", accent: "primary", values: months.map((month) => month.incomeCents) },
             { name: "Expense", accent: "loss", values: months.map((month) => month.expenseCents) },
           ]}
-          formatValue={(amount) => formatMoney(amount, money).replace(/\D00$/, "")}
+          formatValue={(amount) => formatMoney(amount, money)}
+          formatTick={(amount) => formatRoundMoney(amount, money)}
           leastTop={200}
         />
         {months

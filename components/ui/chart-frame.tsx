@@ -15,6 +15,7 @@ export type ChartProps = {
   labelAt(index: number): string;
   series: Series[];
   formatValue?(value: number): string;
+  formatTick?(value: number): string;
   /** The axis reaches at least this high, even with no data. */
   leastTop?: number;
 };
@@ -58,7 +59,7 @@ export function ChartFrame({
   children,
   ...chart
 }: ChartProps & { top: number; children: ReactNode }): ReactNode {
-  const { title, length, labelAt, series, formatValue = String } = chart;
+  const { title, length, labelAt, series, formatValue = String, formatTick = formatValue } = chart;
   const palette = usePalette();
   const halfLine = 8 * useTextScale();
   const ends = length > 1 ? [labelAt(0), labelAt(length - 1)] : [labelAt(0)];
@@ -72,7 +73,7 @@ export function ChartFrame({
       <View className="flex-row gap-2">
         <View className="h-36 max-w-[50%] items-end justify-between">
           {[top, top / 2, 0].map((tick) => (
-            <AxisLabel key={tick}>{formatValue(tick)}</AxisLabel>
+            <AxisLabel key={tick}>{formatTick(tick)}</AxisLabel>
           ))}
         </View>
         <View className="flex-1">

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 import { useTextScale } from "@/hooks/appearance";
-import { useMoneyStyle } from "@/hooks/settings";
+import { useSeparators } from "@/hooks/settings";
 import { typedCount } from "@/lib/rules/typed-fields";
 import { IconButton } from "./button";
 import { type Bound, FieldFrame } from "./field-frame";
@@ -25,7 +25,7 @@ export const countText = (count: number | undefined): string => (count ? String(
 export function CountField<Typed extends FieldValues, Draft>(props: Props<Typed, Draft>): ReactNode {
   const { control, name, label, min = 0, max, autoFocus, onSubmit } = props;
   const { field, fieldState } = useController({ control, name });
-  const separators = useMoneyStyle();
+  const separators = useSeparators();
   const inputWidth = Math.min(160, 76 * useTextScale());
 
   function step(by: number): void {

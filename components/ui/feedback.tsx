@@ -1,15 +1,28 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
+import { FadeIn, FadeOut } from "react-native-reanimated";
 import { toast, Toaster } from "sonner-native";
 import { fontFamilies } from "@/constants/fonts";
 import { usePalette } from "@/hooks/appearance";
 
+const FADE = { enter: FadeIn.duration(120), exit: FadeOut.duration(120) };
+
 /** A toast and a haptic, once a write is safely stored. */
 export function announceDone(message: string): void {
   toast.success(message);
+  AccessibilityInfo.announceForAccessibility(message);
   // A phone without a vibrator rejects, and the toast is enough there.
   if (Platform.OS !== "web") notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+}
+
+/** A toast lies over the title bar, and must not take a tap meant for Back. */
+function Untouchable({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View role="status" className="w-full" style={{ pointerEvents: "none" }}>
+      {children}
+    </View>
+  );
 }
 
 export function Toasts(): ReactNode {
@@ -19,6 +32,8 @@ export function Toasts(): ReactNode {
       position="top-center"
       duration={2500}
       visibleToasts={1}
+      animation={FADE}
+      ToastWrapper={Untouchable}
       toastOptions={{
         style: {
           backgroundColor: palette.card,

@@ -34,7 +34,7 @@ export function RecordList<Item>({ items, header, empty, addLabel, onAdd, ...lis
           data={items}
           ListHeaderComponent={header}
           ListEmptyComponent={
-            <View className="px-4 py-12">
+            <View className="px-4 py-8">
               <Notice {...empty} />
             </View>
           }

@@ -15,24 +15,27 @@ type MenuRowProps = {
   onPress(): void;
 };
 
+/** The button lies over the row, so that its name is the label alone and the hint is read after it. */
 export function MenuRow({ label, hint, icon, accent = "primary", value, onPress }: MenuRowProps): ReactNode {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
-    >
+    <View className="min-h-12 flex-row items-center gap-3">
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress()}
+        className="absolute -inset-2 z-10 rounded-xl active:bg-soft/10"
+      />
       <IconTile icon={icon} accent={accent} size={40} />
       <View className="flex-1">
-        <Text variant="strong">{label}</Text>
+        <Text aria-hidden variant="strong">
+          {label}
+        </Text>
         <Text variant="small" tone="soft">
           {hint}
         </Text>
       </View>
       {value ? <Text variant="amount">{value}</Text> : <Icon icon={ChevronRight} tone="soft" />}
-    </Pressable>
+    </View>
   );
 }
 

@@ -28,6 +28,8 @@ export async function saveCollection(
   return collection;
 }
 
+export const readCollection = eggCollections.get;
+
 export const deleteCollection = eggCollections.remove;
 
 export async function readEggPage(sql: Reader, before: Position = LAST_POSITION): Promise<EggPage> {

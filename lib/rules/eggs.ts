@@ -35,9 +35,7 @@ export function collectionForm(
     .pipe(collectionDraft);
 }
 
-/** "30 good · 2 cracked", without the grades that have none. */
-export function describeGrades(counts: EggCounts): string {
-  return EGG_GRADES.filter((grade) => counts[grade] > 0)
-    .map((grade) => `${counts[grade]} ${grade}`)
-    .join(" · ");
+export function describeGrades(counts: EggCounts, grades: readonly EggGrade[] = EGG_GRADES): string {
+  // No-break spaces keep each count with its grade.
+  return grades.map((grade) => `${counts[grade]}\u00a0${grade}`).join(" · ");
 }

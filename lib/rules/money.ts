@@ -71,3 +71,9 @@ export function formatMoney(amount: Cents, style: MoneyStyle): string {
 export function formatSigned(amount: Cents, style: MoneyStyle): string {
   return `${amount > 0 ? "+" : ""}${formatMoney(amount, style)}`;
 }
+
+/** For an axis, whose round amounts lose nothing by it: `$1.5k`, `$20M`. */
+export function formatRoundMoney(amount: Cents, { symbol, decimal }: MoneyStyle): string {
+  const [unit, suffix] = amount >= 1e8 ? [1e8, "M"] : amount >= 1e5 ? [1e5, "k"] : [100, ""];
+  return `${symbol}${String(amount / unit).replace(".", decimal)}${suffix}`;
+}

@@ -3,6 +3,13 @@ import { Refusal } from "./refusal";
 /** The phone's marks in `1,234.56`. */
 export type Separators = { decimal: string; group: string };
 
+/** A browser may report no mark, or a digit of its own script in place of one. */
+export function separatorsFrom(decimalMark: string | null, groupMark: string | null): Separators {
+  const decimal = decimalMark === "," ? "," : ".";
+  const usable = groupMark !== null && groupMark !== decimal && /^[.,\s'’]$/.test(groupMark);
+  return { decimal, group: usable ? groupMark : decimal === "," ? "." : "," };
+}
+
 // Arabic, Persian, Devanagari, Bengali, Thai and full-width keypads.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\uff10-\uff19]/g;
 const OTHER_ZEROS = [0xff10, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];

@@ -1,0 +1,129 @@
+import { openApp } from "@driver";
+import axe from "axe-core";
+import season from "../fixtures/season.json";
+import { findLayoutFaults } from "../support/layout-faults";
+import { collection, entry, event, reminder } from "../support/records";
+
+const LONG = "Unusually-long-unbroken-words ".repeat(8);
+const AT = "2026-12-15T17:00:00-03:00";
+
+const FARMS = {
+  empty: {},
+  full: { ...season, reminders: [reminder()] },
+  extreme: {
+    eggCollections: [collection(AT, 4000, { cracked: 500, broken: 500, note: LONG })],
+    flockEvents: [event("purchase", AT, 3, 99_997, { unitPriceCents: 999_999_999, note: LONG })],
+    financeEntries: ["expense", "expense", "income"].map((kind) =>
+      entry(kind, "2026-12-15", 999_999_999, { description: LONG, seriesId: "s" }),
+    ),
+    reminders: [reminder({ title: LONG.slice(0, 60), recurrence: "weekly", weekday: 3 })],
+  },
+};
+
+async function faultsOnScreen({ page }) {
+  await page.evaluate(() =>
+    document.fonts.ready.then(
+      () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 150))),
+    ),
+  );
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
+  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+  const described = serious.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(-120)} ${failureSummary}`),
+  );
+  return [...described, ...(await page.evaluate(findLayoutFaults))];
+}
+
+async function tour(app, hasRecords, look) {
+  async function lookAtForm(name, button, ...choices) {
+    await app.press(button);
+    for (const choice of choices) await app.choose(choice);
+    await look(name);
+    if (choices.length === 0) return app.finish("Cancel");
+    await app.press("Save");
+    await app.seesError(/./);
+    await look(`${name}, refused`);
+    await app.press("Cancel");
+    await look("discard question");
+    return app.finish("Discard");
+  }
+
+  async function lookAtList(list, ...form) {
+    await look(list);
+    await lookAtForm(`new in ${list}`, ...form);
+    if (!hasRecords) return;
+    await app.openRow(list);
+    await app.press("Delete");
+    await look(`delete in ${list}`);
+    await app.press("Cancel");
+    await look(`edit in ${list}`);
+    await app.finish("Cancel");
+  }
+
+  await look("dashboard");
+  await app.tab("eggs");
+  await lookAtList("eggs", "Add collection");
+  await app.tab("flock");
+  await lookAtList("flock", "Add flock event", "Sale");
+  await app.tab("finance");
+  await lookAtList("finance", "Add entry", "Expense", "Monthly");
+  await app.tab("more");
+  await look("more");
+  await app.open("Reminders");
+  await lookAtList("reminders", "Add reminder", "Monthly", "Weekly");
+  await app.open("Reports");
+  for (const period of ["12 months", "Custom"]) {
+    await app.choose(period);
+    await look(`reports, ${period}`);
+  }
+  await app.open("Settings");
+  await look("settings");
+  await lookAtForm("currency", "Currency symbol");
+  await lookAtForm("reset", "Reset all data");
+}
+
+async function faultsOf(app, visit) {
+  await app.page.evaluate(axe.source);
+  const found = {};
+  await visit(async (name) => {
+    const faults = await faultsOnScreen(app);
+    if (faults.length > 0) found[name] = [...new Set(faults)];
+  });
+  return found;
+}
+
+test.each([
+  ["empty", "light", 320, 1],
+  ["full", "dark", 320, 1],
+  ["full", "light", 390, 1],
+  ["extreme", "light", 320, 1],
+  ["extreme", "dark", 320, 2],
+])(
+  "every screen of the %s farm is usable: %s, %i wide, text at %ix",
+  async (farm, colorScheme, width, textScale) => {
+    const app = await openApp({ records: FARMS[farm], colorScheme, width, height: 640, textScale });
+    expect(await faultsOf(app, (look) => tour(app, farm !== "empty", look))).toEqual({});
+  },
+);
+
+test.each(["light", "dark"])("the trouble page and a toast are usable: %s", async (colorScheme) => {
+  const app = await openApp({ file: Buffer.alloc(8192, "?"), colorScheme, width: 320 });
+  const faults = await faultsOf(app, async (look) => {
+    await look("trouble");
+    await app.fill({ "Type RESET to confirm": "RESET" });
+    await app.press("Set aside and start again");
+    await app.logEggs({ Good: 3 });
+    await look("toast");
+  });
+  expect(faults).toEqual({});
+});
+
+test("the layout check can fail", async () => {
+  const { page } = await openApp();
+  await page.addStyleTag({
+    content:
+      "[role=button] { min-height: 0 !important; height: 30px; width: 500px } [dir=auto] { font-size: 10px !important }",
+  });
+  const faults = (await page.evaluate(findLayoutFaults)).join();
+  for (const kind of ["small target", "small text", "off screen"]) expect(faults).toContain(kind);
+});

@@ -1,0 +1,38 @@
+// The part of expo-file-system that the app uses, on Node's files.
+import fs from "node:fs";
+import path from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+
+class Entry {
+  constructor(base, ...names) {
+    this.path = path.join(base instanceof Entry ? base.path : fileURLToPath(base), ...names);
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+
+  get name() {
+    return path.basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+
+  rename(name) {
+    fs.renameSync(this.path, path.join(path.dirname(this.path), name));
+  }
+}
+
+export class File extends Entry {}
+
+export class Directory extends Entry {
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name));
+  }
+}

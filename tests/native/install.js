@@ -1,0 +1,45 @@
+// Replaces the native edge, and nothing above it.
+import "react-native-gesture-handler/jestSetup";
+
+// The phone driver unmounts the app itself, before it closes the database.
+process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
+
+jest.mock("../../node_modules/expo-sqlite/build/ExpoSQLite", () => require("./sqlite"));
+jest.mock("../../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
+jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-file-system", () => require("./file-system"));
+jest.mock("expo-constants", () => ({ expoConfig: require("../../app.config") }));
+jest.mock("expo-localization", () => ({ useLocales: () => [require("./device").device.locale] }));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }));
+
+jest.mock("expo-notifications/build/NotificationScheduler", () => require("./notifications").scheduler);
+jest.mock(
+  "expo-notifications/build/NotificationPermissionsModule",
+  () => require("./notifications").permissions,
+);
+jest.mock("expo-notifications/build/NotificationChannelManager", () => require("./notifications").channels);
+jest.mock("expo-notifications/build/NotificationsHandlerModule", () => require("./notifications").handler);
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(80),
+  };
+});

@@ -1,0 +1,3 @@
+const { rmSync } = require("node:fs");
+
+module.exports = () => rmSync(process.env.QUAIL_SCRATCH, { recursive: true, force: true });

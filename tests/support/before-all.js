@@ -1,0 +1,11 @@
+const { mkdtempSync } = require("node:fs");
+const { tmpdir } = require("node:os");
+const path = require("node:path");
+const { ensureChromium } = require("../../scripts/chromium");
+const { loadDataLayer } = require("./load-data-layer");
+
+module.exports = async () => {
+  process.env.QUAIL_SCRATCH = mkdtempSync(path.join(tmpdir(), "quail-tests-"));
+  process.env.QUAIL_DATA_LAYER = (await loadDataLayer()).file;
+  ensureChromium();
+};

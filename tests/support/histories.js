@@ -1,0 +1,187 @@
+// Random histories, played against the app's data layer and the naive ledger side by side.
+import assert from "node:assert";
+import fc from "fast-check";
+import { localDay } from "@/lib/rules/days";
+import { eggTotal } from "@/lib/rules/eggs";
+import { layingRate, summariseLaying } from "@/lib/rules/laying";
+import { Refusal } from "@/lib/rules/refusal";
+import * as data from "./data-layer";
+import { EMPTY, everNegative, figuresOf, plusDays, writes } from "./naive-ledger";
+
+export const ZONES = ["America/Sao_Paulo", "Pacific/Auckland", "Europe/Berlin", "Asia/Kathmandu"];
+export const STEPS_PER_HISTORY = 125;
+
+const weighted = (...pairs) => fc.oneof(...pairs.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+const rarely = (usual, ...edges) => weighted([14, usual], [1, fc.constantFrom(...edges)]);
+const KINDS = {
+  saveCollection: 4,
+  deleteCollection: 1,
+  saveEvent: 7,
+  deleteEvent: 2,
+  saveEntry: 4,
+  deleteEntry: 2,
+  wait: 3,
+  travel: 1,
+};
+
+const step = fc.record({
+  kind: weighted(...Object.entries(KINDS).map(([kind, weight]) => [weight, fc.constant(kind)])),
+  target: fc.nat(),
+  edits: fc.constantFrom(false, false, true),
+  moves: fc.boolean(),
+  daysAgo: fc.oneof(fc.integer({ min: -1, max: 2 }), fc.nat(40)),
+  time: fc.constantFrom("00:00", "00:01", "02:30", "07:00", "12:00", "21:30", "23:59"),
+  counts: fc.tuple(rarely(fc.nat(30), 5000, 100_000), fc.nat(6), fc.nat(2)),
+  type: fc.constantFrom("initial", "purchase", "purchase", "birth", "sale", "sale", "donation", "death"),
+  cents: rarely(fc.integer({ min: 1, max: 20_000 }), 999_999_999),
+  links: fc.boolean(),
+  fate: fc.constantFrom("keep", "delete"),
+  booking: fc.constantFrom(
+    ["income", "eggs"],
+    ["income", "other"],
+    ["expense", "feed"],
+    ["expense", "other"],
+  ),
+  repeat: fc.constantFrom("none", "none", "weekly", "monthly"),
+  occurrences: rarely(fc.integer({ min: 2, max: 5 }), 1, 24, 25),
+  reach: fc.constantFrom("this one", "this and following", "both"),
+  minutes: fc.oneof(fc.nat(1500), fc.nat(12_000)),
+});
+
+// Histories start shortly before the clocks change in Berlin and Auckland, or before a new year.
+const start = fc.constantFrom(
+  "2026-03-20T12:00:00Z",
+  "2026-09-20T12:00:00Z",
+  "2026-10-18T12:00:00Z",
+  "2027-12-20T12:00:00Z",
+);
+
+export const history = fc.record({
+  start,
+  steps: fc.array(step, { minLength: STEPS_PER_HISTORY, maxLength: STEPS_PER_HISTORY }),
+});
+
+/** Turns a step into the arguments of a write, or null if there is nothing to aim it at. */
+function commandFor(step, state, today) {
+  const records = { Collection: state.collections, Event: state.events, Entry: state.entries }[
+    step.kind.replace(/^[a-z]+/, "")
+  ];
+  const picked = records[step.target % records.length];
+  if (step.kind.startsWith("delete"))
+    return picked ? { id: picked.id, fate: step.fate, reach: step.reach } : null;
+
+  const old = step.edits ? picked : undefined;
+  const day = plusDays(today, -step.daysAgo);
+  const when = (kept, fresh) => (kept && !step.moves ? kept : fresh);
+  const stamp = data.stampAt({ day, time: step.time });
+  const [first, second, third] = step.counts;
+  const priced = step.type === "sale" || step.type === "purchase";
+  const [kind, category] = step.booking;
+  const draft = {
+    saveCollection: {
+      collectedAt: when(old?.collectedAt, stamp),
+      good: first,
+      cracked: second,
+      broken: third,
+      note: null,
+    },
+    saveEvent: {
+      type: step.type,
+      occurredAt: when(old?.occurredAt, stamp),
+      females: first,
+      males: second,
+      note: null,
+      unitPriceCents: priced && third > 0 ? step.cents : null,
+      recordInFinance: priced && step.links,
+    },
+    saveEntry: {
+      kind,
+      category,
+      amountCents: old && step.links ? old.amountCents : step.cents,
+      date: when(old?.date, day),
+      description: null,
+      repeat: old ? "none" : step.repeat,
+      occurrences: step.occurrences,
+    },
+  }[step.kind];
+  return { id: old?.id, draft, fate: step.fate };
+}
+
+function applyToApp(sql, kind, { id, draft, fate, reach }, now) {
+  if (kind.startsWith("save")) return data[kind](sql, draft, now, id, fate);
+  return data[kind](sql, id, kind === "deleteEntry" ? reach : fate);
+}
+
+const bare = (rate) => rate.text.replace("%", "");
+
+async function figuresInApp(sql, now, months) {
+  const today = localDay(now);
+  const { females, males } = await data.readActiveBirds(sql, now);
+  const { days, firstCollection } = await data.readLaying(sql, data.rangeOfPeriod("30 days", today));
+  const figures = { birds: { females, males }, best: await data.readBestDay(sql), days: {}, months: [] };
+  for (let page = { next: undefined }; page.next !== null;) {
+    page = await data.readEggPage(sql, page.next);
+    for (const day of page.days.filter((each) => eggTotal(each) > 0)) {
+      figures.days[day.day] = [eggTotal(day), bare(layingRate(eggTotal(day), day.females))];
+    }
+  }
+  figures.periods = [1, 7, 30].map((length) => {
+    const { eggs, rate, averagePerDay } = summariseLaying(days.slice(-length), firstCollection);
+    return { eggs, rate: bare(rate), average: averagePerDay };
+  });
+  for (const month of months) figures.months.push(await data.readMonthTotals(sql, month, today));
+  return figures;
+}
+
+const sorted = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+async function compare(sql, state, clock) {
+  const months = [
+    ...new Set([clock.today, ...state.entries.map(({ date }) => date)].map((day) => day.slice(0, 7))),
+  ].filter((month) => month <= plusDays(clock.today, 40).slice(0, 7));
+  assert.deepEqual(await figuresInApp(sql, new Date(clock.now), months), figuresOf(state, clock, months));
+
+  const entries = await sql.all(
+    "SELECT id, kind, category, amountCents, date, seriesId, flockEventId FROM financeEntries",
+  );
+  const events = await sql.all(`SELECT ${data.tables.flockEvents.fields} FROM flockEvents`);
+  assert.deepEqual(sorted(entries), sorted(state.entries));
+  assert.deepEqual(
+    sorted(events).map(({ createdAt, updatedAt, financeEntryId, ...event }) => event),
+    sorted(state.events),
+  );
+  assert(!everNegative(events), "A count was negative");
+  assert.deepEqual(
+    events.flatMap((event) => (event.financeEntryId ? [`${event.id} ${event.financeEntryId}`] : [])).sort(),
+    entries.flatMap((entry) => (entry.flockEventId ? [`${entry.flockEventId} ${entry.id}`] : [])).sort(),
+  );
+}
+
+/** Throws at the first disagreement. Counts what happened into `tally`. */
+export async function play(database, { start, steps }, home, tally = {}) {
+  let [state, now, zone] = [EMPTY, Date.parse(start), home];
+  for (const each of steps) {
+    if (each.kind === "wait") now += each.minutes * 60_000;
+    if (each.kind === "travel") zone = zone === home ? ZONES[each.target % ZONES.length] : home;
+    setTimeZone(zone);
+    const clock = { now, today: new Date(now).toLocaleDateString("sv", { timeZone: zone }) };
+    const command = each.kind in writes ? commandFor(each, state, clock.today) : null;
+    let outcome = "passed";
+    if (command) {
+      const made = await database
+        .write((sql) => applyToApp(sql, each.kind, command, new Date(now)))
+        .catch((error) => error);
+      if (made instanceof Error && !(made instanceof Refusal)) throw made;
+      const next = writes[each.kind](state, command, clock, made ?? {});
+      assert.equal(
+        made instanceof Refusal,
+        next === null,
+        `${each.kind} ${JSON.stringify(command)}: ${made?.message ?? "accepted"}`,
+      );
+      state = next ?? state;
+      outcome = next ? "accepted" : "refused";
+    }
+    tally[`${each.kind} ${outcome}`] = (tally[`${each.kind} ${outcome}`] ?? 0) + 1;
+    await database.read((sql) => compare(sql, state, clock));
+  }
+}
