@@ -39,8 +39,6 @@ function phone(displayName, platform, folders) {
       "^@driver$": "<rootDir>/tests/support/phone-driver.js",
       "^@/(.*)$": "<rootDir>/$1",
       "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
   };
 }

@@ -5,6 +5,13 @@ const config = getDefaultConfig(__dirname);
 // In a browser, SQLite is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 
+// A module runs when it is first used and not at start, which keeps the forms out of the time to open.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...request) => {
+  const options = await getTransformOptions(...request);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 module.exports = withNativeWind(config, {
   input: "./global.css",
   configPath: "./tailwind.config.ts",

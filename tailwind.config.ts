@@ -1,3 +1,4 @@
+import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
 import defaultTheme from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
@@ -15,7 +16,7 @@ function variablesOf(palette: Palette): Record<string, string> {
 
 export default {
   content: ["./app/**/*.{ts,tsx}", "./components/**/*.{ts,tsx}"],
-  presets: [require("nativewind/preset")],
+  presets: [nativewind],
   theme: {
     // In pixels, so that a browser's large text grows the letters alone, as a phone's does.
     spacing: mapValues(defaultTheme.spacing, (size) =>

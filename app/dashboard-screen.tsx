@@ -49,7 +49,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen title="Dashboard">
       <ScrollingPage>
-        {birds && laying && totals && reminders && (
+        {birds && laying && totals && reminders && bestDay !== undefined && (
           <>
             {!birds.hasEvents && <StartingFlockCard />}
             <DashboardFigures laying={laying} birds={birds} bestDay={bestDay} onOpenReport={openReport} />

@@ -15,7 +15,7 @@ export const useNow = (): Date => useClock(({ now }) => now);
 
 export function readClock(): void {
   useClock.setState({ now: new Date() });
-  markStale("clock");
+  void markStale("clock");
 }
 
 export function useOnForeground(listener: () => void): void {

@@ -1,4 +1,7 @@
-import { type Query, QueryClient } from "@tanstack/react-query";
+import { notifyManager, type Query, QueryClient } from "@tanstack/react-query";
+
+// Results reach the screen in the same turn, and so in the same frame as the form that closes.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -20,9 +23,10 @@ const STALE_AFTER = {
 export type Change = keyof typeof STALE_AFTER;
 export type Topic = (typeof STALE_AFTER)[Change][number];
 
-export function markStale(change: Change): void {
+/** Resolves once the queries on screen have been read again. */
+export function markStale(change: Change): Promise<void> {
   const predicate = ({ queryKey }: Query) => STALE_AFTER[change].some((topic) => topic === queryKey[0]);
   // A read of several pages may have begun before the change, and must not pass for fresh when it ends.
   void queryClient.cancelQueries({ predicate });
-  void queryClient.invalidateQueries({ predicate });
+  return queryClient.invalidateQueries({ predicate });
 }

@@ -3,7 +3,7 @@ import { createContext, use } from "react";
 import type { Reader } from "@/lib/db/connection";
 import { farm } from "@/lib/db/farm";
 import { LAST_POSITION, type Position } from "@/lib/db/paging";
-import type { Topic } from "./query-client";
+import { queryClient, type Topic } from "./query-client";
 
 type Key = [Topic, ...unknown[]];
 export type Pages<Page> = { pages: Page[] | undefined; loadMore(): void };
@@ -25,7 +25,7 @@ export function useFarmPages<Page extends { next: Position | null }>(
   queryKey: Key,
   job: (sql: Reader, before: Position) => Promise<Page>,
 ): Pages<Page> {
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const { data, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => farm.read((sql) => job(sql, pageParam)),
     initialPageParam: LAST_POSITION,
@@ -33,16 +33,12 @@ export function useFarmPages<Page extends { next: Position | null }>(
     subscribed: use(TabShown),
     placeholderData: keepPreviousData,
   });
-  return {
-    pages: data?.pages,
-    // A refresh that is under way must finish first: cancelling it would keep the stale pages.
-    loadMore: () => {
-      const settled = fetchNextPage({ cancelRefetch: false });
-      void settled.then((result) => {
-        if (result.data?.pages.length === data?.pages.length && result.hasNextPage) {
-          void fetchNextPage({ cancelRefetch: false });
-        }
-      });
-    },
-  };
+
+  // A page added to stale ones would pass them off as fresh, so they are read again first.
+  async function loadMore(): Promise<void> {
+    if (queryClient.getQueryState(queryKey)?.isInvalidated) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { pages: data?.pages, loadMore };
 }

@@ -29,7 +29,7 @@ async function commit(job: Job): Promise<void> {
 
 async function write(change: Change, job: Job): Promise<void> {
   await commit(job);
-  markStale(change);
+  await markStale(change);
 }
 
 async function writeReminders(askPermission: boolean, job: Job): Promise<void> {
@@ -52,7 +52,7 @@ export async function addCollection(draft: CollectionDraft): Promise<void> {
       ? { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) }
       : undefined,
   );
-  markStale("eggs");
+  await markStale("eggs");
   useScreenState.setState(({ collectionsAdded }) => ({ collectionsAdded: collectionsAdded + 1 }));
 }
 

@@ -17,7 +17,7 @@ type Props = {
   /** The last 30 days. */
   laying: Laying;
   birds: Birds;
-  bestDay: BestDay | null | undefined;
+  bestDay: BestDay | null;
   onOpenReport(period: Period): void;
 };
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { classes } from "@/components/ui/classes";
+import { memoRow } from "@/components/ui/memo-row";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { useTextScale } from "@/hooks/appearance";
@@ -13,7 +14,7 @@ type Props = {
   onDelete(collection: EggCollection): void;
 };
 
-export function CollectionRow({ collection, onEdit, onDelete }: Props): ReactNode {
+function Row({ collection, onEdit, onDelete }: Props): ReactNode {
   const largeText = useTextScale() > 1.3;
   return (
     <SwipeRow
@@ -46,3 +47,5 @@ export function CollectionRow({ collection, onEdit, onDelete }: Props): ReactNod
     </SwipeRow>
   );
 }
+
+export const CollectionRow = memoRow(Row);

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon";
+import { memoRow } from "@/components/ui/memo-row";
 import { Pill } from "@/components/ui/pill";
 import { Heading, Text } from "@/components/ui/text";
 import { type Day, nameDay } from "@/lib/rules/days";
@@ -13,7 +14,7 @@ import { MiscountWarning } from "./miscount-warning";
 
 type Props = { farmDay: FarmDay; today: Day; onOpenFlock(): void };
 
-export function DayHeader({ farmDay, today, onOpenFlock }: Props): ReactNode {
+function Header({ farmDay, today, onOpenFlock }: Props): ReactNode {
   const { day, females } = farmDay;
   const eggs = eggTotal(farmDay);
   const rate = layingRate(eggs, females);
@@ -50,3 +51,5 @@ export function DayHeader({ farmDay, today, onOpenFlock }: Props): ReactNode {
     </View>
   );
 }
+
+export const DayHeader = memoRow(Header);

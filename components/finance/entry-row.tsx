@@ -3,6 +3,7 @@ import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { IconTile } from "@/components/ui/icon";
+import { memoRow } from "@/components/ui/memo-row";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { type Day, formatDay } from "@/lib/rules/days";
@@ -12,7 +13,7 @@ import { formatSigned, type MoneyStyle } from "@/lib/rules/money";
 
 type Props = { entry: FinanceEntry; today: Day; money: MoneyStyle; onEdit(entry: FinanceEntry): void };
 
-export function EntryRow({ entry, today, money, onEdit }: Props): ReactNode {
+function Row({ entry, today, money, onEdit }: Props): ReactNode {
   const isIncome = entry.kind === "income";
   const scheduled = isScheduled(entry, today);
   const accent = scheduled ? "soft" : isIncome ? "primary" : "loss";
@@ -60,3 +61,5 @@ export function EntryRow({ entry, today, money, onEdit }: Props): ReactNode {
     </Pressable>
   );
 }
+
+export const EntryRow = memoRow(Row);

@@ -22,6 +22,7 @@ import { formatAmount } from "@/lib/rules/money";
 import { stampOf, wallClockOf } from "@/lib/rules/stamps";
 import { eventDeletion, savedMessage, unlinking } from "./event-questions";
 import { TradeFields } from "./trade-fields";
+import { TypeHint } from "./type-hint";
 
 export function EventForm({ event, type }: { event?: FlockEvent; type?: EventType }): ReactNode {
   const confirm = useConfirm();
@@ -63,6 +64,7 @@ export function EventForm({ event, type }: { event?: FlockEvent; type?: EventTyp
       />
       <CountField control={control} name="females" label="Females" max={MAX_BIRDS} />
       <CountField control={control} name="males" label="Males" max={MAX_BIRDS} />
+      <TypeHint control={control} />
       <TradeFields control={control} />
       <DateTimeField control={control} name="occurredAt" />
       <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />

@@ -8,6 +8,7 @@ import Tag from "lucide-react-native/icons/tag";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { IconTile } from "@/components/ui/icon";
+import { memoRow } from "@/components/ui/memo-row";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import type { Accent } from "@/constants/palette";
@@ -40,7 +41,7 @@ type Props = {
   onEdit(event: FlockEvent): void;
 };
 
-export function EventRow({ event, isLast, today, money, onEdit }: Props): ReactNode {
+function Row({ event, isLast, today, money, onEdit }: Props): ReactNode {
   const { type, occurredAt, unitPriceCents, note } = event;
   const price = unitPriceCents === null ? "" : ` · ${formatMoney(unitPriceCents, money)} each`;
   return (
@@ -75,3 +76,5 @@ export function EventRow({ event, isLast, today, money, onEdit }: Props): ReactN
     </Pressable>
   );
 }
+
+export const EventRow = memoRow(Row);

@@ -21,7 +21,7 @@ export function AlertsOffBanner(): ReactNode {
           <Text variant="small" tone="soft">
             {inBrowser
               ? "Alerts need the phone app."
-              : "Reminders are saved, but the phone will not ring for them."}
+              : "Reminders are saved, but the phone will not alert you."}
           </Text>
         </View>
       </View>

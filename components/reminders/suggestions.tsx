@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { FieldFrame } from "@/components/ui/field-frame";
 import { Text } from "@/components/ui/text";
+import { useTextScale } from "@/hooks/appearance";
 import type { TypedReminder } from "@/lib/rules/reminders";
 
 const SUGGESTIONS: Record<string, Partial<TypedReminder>> = {
@@ -28,6 +29,7 @@ const SUGGESTIONS: Record<string, Partial<TypedReminder>> = {
 };
 
 export function Suggestions({ onPick }: { onPick(values: Partial<TypedReminder>): void }): ReactNode {
+  const narrowest = 128 * useTextScale();
   return (
     <FieldFrame label="Quick suggestions">
       <View className="flex-row flex-wrap gap-2">
@@ -35,8 +37,9 @@ export function Suggestions({ onPick }: { onPick(values: Partial<TypedReminder>)
           <Pressable
             key={label}
             role="button"
+            style={{ flexBasis: narrowest }}
             onPress={() => onPick(values)}
-            className="min-h-12 grow basis-2/5 justify-center rounded-2xl border border-primary px-3 py-1 active:opacity-60"
+            className="min-h-12 max-w-full grow justify-center rounded-2xl border border-primary px-3 py-1 active:opacity-60"
           >
             <Text variant="label" tone="primary">
               {label}

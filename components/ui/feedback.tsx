@@ -10,7 +10,8 @@ const FADE = { enter: FadeIn.duration(120), exit: FadeOut.duration(120) };
 
 /** A toast and a haptic, once a write is safely stored. */
 export function announceDone(message: string): void {
-  toast.success(message);
+  // Two frames on, so that drawing the toast does not hold back the new figures.
+  requestAnimationFrame(() => requestAnimationFrame(() => toast.success(message)));
   AccessibilityInfo.announceForAccessibility(message);
   // A phone without a vibrator rejects, and the toast is enough there.
   if (Platform.OS !== "web") notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
@@ -40,6 +41,7 @@ export function Toasts(): ReactNode {
           borderColor: palette.primary,
           borderWidth: 1,
           paddingVertical: 10,
+          marginHorizontal: 8,
         },
         titleStyle: { color: palette.ink, fontFamily: fontFamilies.strong, fontWeight: "normal" },
       }}

@@ -43,7 +43,8 @@ export function FormSheet<Typed extends FieldValues, Draft>(props: Props<Typed, 
     <Sheet label={title} onDismiss={form.cancel}>
       <View className="flex-row items-center px-6 pb-2 pt-5">
         <View className="flex-1">
-          <Heading level={1} variant="title">
+          {/* It does not scroll, so at the largest sizes it would leave no room above the keyboard. */}
+          <Heading level={1} variant="title" maxFontSizeMultiplier={1.3}>
             {title}
           </Heading>
           {summary}

@@ -1,19 +1,21 @@
 import type { ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 import { usePalette } from "@/hooks/appearance";
 import { classes } from "./classes";
 import { type Bound, FieldFrame, inputBox } from "./field-frame";
 
 type InputProps = TextInputProps & { label: string; invalid: boolean };
 
-export function Input({ label, invalid, className, ...props }: InputProps): ReactNode {
+export function Input({ label, invalid, className, selectTextOnFocus, ...props }: InputProps): ReactNode {
   const palette = usePalette();
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
       autoComplete="off"
+      // Android selects all again at the field's next layout, which can come after the first digit and lose it.
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== "android"}
       placeholderTextColor={palette.soft}
       // A line height, which Tailwind's named sizes bring, pushes an iOS input's text off centre.
       className={classes(inputBox(invalid), "py-2 font-body text-[1rem] text-ink", className)}

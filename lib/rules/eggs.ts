@@ -37,5 +37,5 @@ export function collectionForm(
 
 export function describeGrades(counts: EggCounts, grades: readonly EggGrade[] = EGG_GRADES): string {
   // No-break spaces keep each count with its grade.
-  return grades.map((grade) => `${counts[grade]}\u00a0${grade}`).join(" · ");
+  return grades.map((grade) => `${counts[grade]}\u00a0${grade}`).join("\u00a0· ");
 }

@@ -9,14 +9,14 @@ const TOO_EARLY = "The date cannot be before 1900";
 
 export const day = z
   .string()
-  .refine(isDay, "Enter a real date")
+  .refine(isDay, "That is not a real date")
   .refine((text) => !isDay(text) || text >= FIRST_DAY, TOO_EARLY);
 
-export const time = z.string().refine(isTime, "Enter a time");
+export const time = z.string().refine(isTime, "That is not a time of day");
 
 export const stamp = z
   .string()
-  .refine(isStamp, "Enter a real date and time")
+  .refine(isStamp, "That is not a real date and time")
   .refine((text) => text >= FIRST_DAY, TOO_EARLY);
 
 export const count = z.number().int("Enter a whole number").min(0, "A count cannot be negative");

@@ -15,6 +15,7 @@ export type LayingSummary = EggCounts & {
   averagePerDay: string;
   daysAveraged: number;
   daysLogged: number;
+  daysLoggedWithoutFemales: number;
   days: number;
 };
 
@@ -41,6 +42,7 @@ export function summariseLaying(days: FarmDay[], firstCollection: Day | null): L
     broken: sumOf(days, (day) => day.broken),
   };
   const eggs = eggTotal(counts);
+  const logged = days.filter((day) => eggTotal(day) > 0);
   const femaleDays = sumOf(days, (day) => day.females);
   const daysAveraged = days.filter(({ day }) => firstCollection !== null && day >= firstCollection).length;
   return {
@@ -50,14 +52,22 @@ export function summariseLaying(days: FarmDay[], firstCollection: Day | null): L
     rate: layingRate(eggs, femaleDays),
     averagePerDay: daysAveraged > 0 ? oneDecimal(eggs, daysAveraged) : NO_FIGURE,
     daysAveraged,
-    daysLogged: days.filter((day) => eggTotal(day) > 0).length,
+    daysLogged: logged.length,
+    daysLoggedWithoutFemales: logged.filter(({ females }) => females === 0).length,
     days: days.length,
   };
 }
 
-export function explainRate({ femaleDays, daysLogged, days }: LayingSummary): string {
+export function explainRate({
+  femaleDays,
+  daysLogged,
+  daysLoggedWithoutFemales,
+  days,
+}: LayingSummary): string {
   if (femaleDays === 0) return days === 1 ? "No females on this day" : "No females on these days";
-  return days === 1 ? `From ${counted(femaleDays, "female")}` : `${daysLogged} of ${days} days logged`;
+  if (days === 1) return `From ${counted(femaleDays, "female")}`;
+  const logged = `${daysLogged} of ${days} days logged`;
+  return daysLoggedWithoutFemales > 0 ? `${logged}, ${daysLoggedWithoutFemales} with no females` : logged;
 }
 
 export function explainAverage({ daysAveraged, days }: LayingSummary): string {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { currencySymbol, formatAmount, formatMoney, formatSigned, MAX_CENTS } from "@/lib/rules/money";
 import { separatorsFrom } from "@/lib/rules/numerals";
 import { typedAmount, typedCount } from "@/lib/rules/typed-fields";

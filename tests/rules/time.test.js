@@ -28,9 +28,9 @@ test("an untouched date-time is kept exactly, even if it is ahead of the clock",
 });
 
 test.each([
-  [{ day: "", time: "07:00" }, "Enter a real date"],
+  [{ day: "", time: "07:00" }, "That is not a real date"],
   [{ day: "0026-04-12", time: "07:00" }, "The date cannot be before 1900"],
-  [{ day: "2026-04-12", time: "" }, "Enter a time"],
+  [{ day: "2026-04-12", time: "" }, "That is not a time of day"],
 ])("%j is refused", (typed, message) => {
   expect(
     typedStamp("2026-12-15T18:00:00-03:00", new Date("2027-01-01")).safeParse(typed).error.issues[0].message,

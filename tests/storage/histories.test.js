@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import * as birdCounts from "@/lib/db/bird-counts";
 import * as links from "@/lib/rules/links";
 import { hooks } from "../native/sqlite";

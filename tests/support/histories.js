@@ -1,6 +1,6 @@
 // Random histories, played against the app's data layer and the naive ledger side by side.
 import assert from "node:assert";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { localDay } from "@/lib/rules/days";
 import { eggTotal } from "@/lib/rules/eggs";
 import { layingRate, summariseLaying } from "@/lib/rules/laying";
@@ -107,10 +107,15 @@ function commandFor(step, state, today) {
   return { id: old?.id, draft, fate: step.fate };
 }
 
-function applyToApp(sql, kind, { id, draft, fate, reach }, now) {
-  if (kind.startsWith("save")) return data[kind](sql, draft, now, id, fate);
-  return data[kind](sql, id, kind === "deleteEntry" ? reach : fate);
-}
+const applyToApp = (sql, kind, { id, draft, fate, reach }, now) =>
+  ({
+    saveCollection: () => data.saveCollection(sql, draft, now, id),
+    saveEvent: () => data.saveEvent(sql, draft, now, id, fate),
+    saveEntry: () => data.saveEntry(sql, draft, now, id),
+    deleteCollection: () => data.deleteCollection(sql, id),
+    deleteEvent: () => data.deleteEvent(sql, id, fate),
+    deleteEntry: () => data.deleteEntry(sql, id, reach),
+  })[kind]();
 
 const bare = (rate) => rate.text.replace("%", "");
 

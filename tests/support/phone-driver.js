@@ -1,10 +1,22 @@
 // Drives the whole app under a phone preset, on a real SQLite file.
-import { mkdirSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { deserialize } from "node:v8";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, configure, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
+import {
+  act,
+  configure,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
-import { fireGestureHandler } from "react-native-gesture-handler/src/jestUtils";
+import "react-native-css-interop/dist/runtime/components";
+import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { toast } from "sonner-native";
 import { App } from "@/app/app";
 import { readClock } from "@/hooks/clock";
@@ -22,7 +34,14 @@ import { freezeDate } from "./freeze-date";
 
 export const FARM_FILE = path.join(defaultDatabaseDirectory, "farm.db");
 
+export const nativeStyles = deserialize(
+  readFileSync(path.join(process.env.QUAIL_SCRATCH, `styles.${Platform.OS}`)),
+);
+injectData(nativeStyles);
+
 configure({ asyncUtilTimeout: 20_000 });
+// A read that ends after its test would otherwise leave a five-minute timer running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 const appStateListeners = new Set();
 AppState.currentState = "active";
@@ -35,9 +54,12 @@ AppState.addEventListener.mockImplementation((_type, listener) => {
 beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 const textsIn = (node) => (typeof node === "string" ? [node] : node.children.flatMap(textsIn));
+const hostOf = (node) => (node === null || typeof node.type === "string" ? node : hostOf(node.parent));
+// A text that is hidden from screen readers on its own, and not with its screen, can still be seen.
 const textOf = (node) =>
   within(node)
-    .queryAllByText(/\S/)
+    .queryAllByText(/\S/, { includeHiddenElements: true })
+    .filter((text) => !isHiddenFromAccessibility(hostOf(text.parent)))
     .map((text) => textsIn(text).join(""))
     .join(" ");
 const eventually = (check) => waitFor(check, { interval: 10, onTimeout: (error) => error });

@@ -1,0 +1,74 @@
+import { nativeStyles, openApp } from "@driver";
+import { act, screen } from "@testing-library/react-native";
+import { notificationAsync } from "expo-haptics";
+import { colorScheme } from "nativewind";
+import { BackHandler, Platform, processColor, StyleSheet } from "react-native";
+import { palettes } from "@/constants/palette";
+import { nativePickerOptions } from "@/components/ui/picker-props";
+
+const styleOf = (node) => StyleSheet.flatten(node.props.style);
+
+test("every class has a meaning on a phone, and none sets a variable", () => {
+  const unsupported = ({ warnings = [] }) => warnings.some(({ property }) => !property.startsWith("-"));
+  const faulty = Object.entries(nativeStyles.rules).filter(([, rule]) => unsupported(rule) || rule.variables);
+  // Tailwind also makes classes of plain words in the source, and of the browser-only files.
+  const notOnPhones = /^(static|fixed|outline|filter|(in)?visible|.*color-scheme.*)$/;
+  expect(faulty.map(([name]) => name).filter((name) => !notOnPhones.test(name))).toEqual([]);
+});
+
+test("the palette, font and target size reach native styles, in light and dark", async () => {
+  await openApp();
+  for (const scheme of ["dark", "light"]) {
+    act(() => colorScheme.set(scheme));
+    const figure = styleOf(screen.getByTestId("dashboard.birds"));
+    const button = styleOf(screen.getByRole("button", { name: "Log eggs" }));
+    expect(figure).toMatchObject({ fontFamily: "Inter-Black", fontSize: 24 });
+    expect(processColor(figure.color)).toBe(processColor(palettes[scheme].ink));
+    expect(processColor(button.backgroundColor)).toBe(processColor(palettes[scheme].primary));
+    expect(button.minHeight).toBe(56);
+  }
+});
+
+test("Good has a number pad that cannot lose its first digit, and a save is felt", async () => {
+  const app = await openApp();
+  await app.press("Log eggs");
+  await app.fill({ Good: 3 });
+  expect(screen.getByLabelText("Good").props).toMatchObject({
+    inputMode: "numeric",
+    selectTextOnFocus: Platform.OS === "ios",
+  });
+  notificationAsync.mockClear();
+  await app.finish();
+  expect(notificationAsync).toHaveBeenCalledWith("success");
+});
+
+test("the system's way back asks before it loses typing, and closes the question first", async () => {
+  const listeners = [];
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_event, listener) => {
+    listeners.unshift(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  const goBack = {
+    android: () => listeners.some((listener) => listener()),
+    ios: () =>
+      screen.root
+        .findAll((node) => node.type === "View" && node.props.role === "dialog")
+        .at(-1)
+        .props.onAccessibilityEscape(),
+  }[Platform.OS];
+
+  const app = await openApp();
+  await app.press("Log eggs");
+  await app.fill({ Good: 3 });
+  await app.sees("Total: 3 eggs");
+  act(() => void goBack());
+  await app.sees("Discard what you typed?");
+  act(() => void goBack());
+  await app.seesValue("Good", "3");
+});
+
+test("the date picker stops at the end of today, unless the stored date is already past it", () => {
+  const limit = (value) =>
+    nativePickerOptions({ mode: "date", value, lastDay: "2026-12-15" }).maximumDate.toLocaleString("sv");
+  expect([limit("2026-12-01"), limit("2026-12-16")]).toEqual(["2026-12-15 23:59:00", "2026-12-16 23:59:00"]);
+});
