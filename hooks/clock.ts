@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { type Day, localDay } from "@/lib/rules/days";
@@ -12,6 +12,13 @@ export const useToday = (): Day => useClock(({ now }) => localDay(now));
 
 /** Moves once a minute. A write reads the clock itself. */
 export const useNow = (): Date => useClock(({ now }) => now);
+
+/** The moment at which a form opened, moving on with the clock from there. */
+export function useFormClock(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => useClock.subscribe((clock) => setNow(clock.now)), []);
+  return now;
+}
 
 export function readClock(): void {
   useClock.setState({ now: new Date() });

@@ -1,6 +1,13 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { type Control, type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
+import {
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  useFormState,
+} from "react-hook-form";
 import { Refusal } from "@/lib/rules/refusal";
 import type { Reading } from "@/lib/rules/typed-fields";
 import { useAttempt } from "./use-attempt";
@@ -17,6 +24,7 @@ export type CheckedForm<Typed extends FieldValues, Draft> = {
   /** Sets fields as if the breeder had. */
   fill(values: Partial<Typed>): void;
   submit(): Promise<void>;
+  isDirty: boolean;
   /** What went wrong, where it belongs to no one field. */
   problem: string | null;
 };
@@ -26,7 +34,7 @@ export function useCheckedForm<Typed extends FieldValues, Draft>({
   schema,
   save,
 }: CheckedFormOptions<Typed, Draft>): CheckedForm<Typed, Draft> {
-  const { control, getValues, handleSubmit, setError, setValue, subscribe, trigger } = useForm<
+  const { control, getValues, handleSubmit, reset, setError, setValue, subscribe, trigger } = useForm<
     Typed,
     unknown,
     Draft
@@ -38,6 +46,15 @@ export function useCheckedForm<Typed extends FieldValues, Draft>({
   });
   const { run, problem, clearProblem } = useAttempt();
   const submitted = useRef(false);
+
+  // Until something is typed, new defaults replace the old: a form left open overnight gets the new day.
+  const { isDirty } = useFormState({ control });
+  const defaultsKey = JSON.stringify(defaults);
+  const followDefaults = useEffectEvent(() => {
+    if (!isDirty && defaultsKey !== JSON.stringify(getValues()))
+      reset(defaults, { keepErrors: true, keepSubmitCount: true });
+  });
+  useEffect(() => followDefaults(), [defaultsKey]);
 
   // All fields are checked again, because typing in one can settle the error beside another.
   const recheck = useEffectEvent(() => {
@@ -59,6 +76,7 @@ export function useCheckedForm<Typed extends FieldValues, Draft>({
 
   return {
     control,
+    isDirty,
     problem,
     fill(values) {
       for (const [name, value] of Object.entries(values))

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
 import { useConfirm } from "@/components/ui/confirm";
 import { CountField, countText } from "@/components/ui/count-field";
@@ -7,10 +7,10 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useSheetForm } from "@/components/ui/use-sheet-form";
-import { useToday } from "@/hooks/clock";
+import { useFormClock } from "@/hooks/clock";
 import { useSeparators } from "@/hooks/settings";
 import { addCollection, changeCollection } from "@/hooks/writes";
-import { formatDay } from "@/lib/rules/days";
+import { formatDay, localDay } from "@/lib/rules/days";
 import {
   type CollectionDraft,
   collectionForm,
@@ -21,8 +21,8 @@ import {
   type TypedCollection,
 } from "@/lib/rules/eggs";
 import { capitalised, counted, NO_FIGURE } from "@/lib/rules/figures";
-import { dayOf, stampOf, wallClockOf } from "@/lib/rules/stamps";
-import { sumOfTyped } from "@/lib/rules/typed-fields";
+import { dayOf, stampOf } from "@/lib/rules/stamps";
+import { showStamp, sumOfTyped } from "@/lib/rules/typed-fields";
 import { collectionDeletion } from "./deletion";
 
 function LiveTotal({ control }: { control: Control<TypedCollection, unknown, CollectionDraft> }): ReactNode {
@@ -37,22 +37,23 @@ function LiveTotal({ control }: { control: Control<TypedCollection, unknown, Col
 export function CollectionForm({ collection }: { collection?: EggCollection }): ReactNode {
   const confirm = useConfirm();
   const separators = useSeparators();
-  const today = useToday();
-  const [shown] = useState(() => collection?.collectedAt ?? stampOf(new Date()));
+  const now = useFormClock();
 
   const form = useSheetForm<TypedCollection, CollectionDraft>({
     defaults: {
       good: countText(collection?.good),
       cracked: countText(collection?.cracked),
       broken: countText(collection?.broken),
-      collectedAt: wallClockOf(shown),
+      collectedAt: showStamp(collection?.collectedAt ?? stampOf(now)),
       note: collection?.note ?? "",
     },
-    schema: (now) => collectionForm(shown, separators, now),
+    schema: (checkedAt) => collectionForm(separators, checkedAt),
     async save(draft, finish) {
       await (collection ? changeCollection(collection.id, draft) : addCollection(draft));
       const day = dayOf(draft.collectedAt);
-      finish(`${counted(eggTotal(draft), "egg")} saved${day === today ? "" : ` for ${formatDay(day)}`}`);
+      finish(
+        `${counted(eggTotal(draft), "egg")} saved${day === localDay(now) ? "" : ` for ${formatDay(day)}`}`,
+      );
     },
   });
   const { control } = form;

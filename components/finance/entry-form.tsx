@@ -10,7 +10,7 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useSheetForm } from "@/components/ui/use-sheet-form";
-import { useToday } from "@/hooks/clock";
+import { useFormClock } from "@/hooks/clock";
 import { useRoutes } from "@/hooks/routes";
 import { useMoneyStyle } from "@/hooks/settings";
 import { storeEntry } from "@/hooks/writes";
@@ -43,7 +43,7 @@ export function EntryForm({ entry, copyOf }: { entry?: FinanceEntry; copyOf?: Fi
   const routes = useRoutes();
   const confirm = useConfirm();
   const money = useMoneyStyle();
-  const today = useToday();
+  const today = localDay(useFormClock());
   const source = entry ?? copyOf;
 
   const form = useSheetForm<TypedEntry, EntryDraft>({

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ChoiceField } from "@/components/ui/choice-field";
 import { useConfirm } from "@/components/ui/confirm";
 import { CountField, countText } from "@/components/ui/count-field";
@@ -6,6 +6,7 @@ import { DateTimeField } from "@/components/ui/date-fields";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { TextField } from "@/components/ui/text-field";
 import { useSheetForm } from "@/components/ui/use-sheet-form";
+import { useFormClock } from "@/hooks/clock";
 import { useMoneyStyle } from "@/hooks/settings";
 import { storeEvent } from "@/hooks/writes";
 import {
@@ -19,7 +20,8 @@ import {
   type TypedEvent,
 } from "@/lib/rules/flock";
 import { formatAmount } from "@/lib/rules/money";
-import { stampOf, wallClockOf } from "@/lib/rules/stamps";
+import { stampOf } from "@/lib/rules/stamps";
+import { showStamp } from "@/lib/rules/typed-fields";
 import { eventDeletion, savedMessage, unlinking } from "./event-questions";
 import { TradeFields } from "./trade-fields";
 import { TypeHint } from "./type-hint";
@@ -27,7 +29,7 @@ import { TypeHint } from "./type-hint";
 export function EventForm({ event, type }: { event?: FlockEvent; type?: EventType }): ReactNode {
   const confirm = useConfirm();
   const money = useMoneyStyle();
-  const [shown] = useState(() => event?.occurredAt ?? stampOf(new Date()));
+  const now = useFormClock();
 
   const form = useSheetForm<TypedEvent, EventDraft>({
     defaults: {
@@ -37,10 +39,10 @@ export function EventForm({ event, type }: { event?: FlockEvent; type?: EventTyp
       males: countText(event?.males),
       unitPrice: event?.unitPriceCents ? formatAmount(event.unitPriceCents, money) : "",
       recordInFinance: Boolean(event?.financeEntryId),
-      occurredAt: wallClockOf(shown),
+      occurredAt: showStamp(event?.occurredAt ?? stampOf(now)),
       note: event?.note ?? "",
     },
-    schema: (now) => eventForm(shown, money, now),
+    schema: (checkedAt) => eventForm(money, checkedAt),
     async save(draft, finish) {
       if (event?.financeEntryId && !draft.recordInFinance) return confirm(unlinking(event.id, draft, finish));
       await storeEvent(draft, event?.id);

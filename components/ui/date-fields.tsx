@@ -3,7 +3,7 @@ import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 import { useTextScale } from "@/hooks/appearance";
 import { useToday } from "@/hooks/clock";
-import type { WallClock } from "@/lib/rules/stamps";
+import type { TypedStamp } from "@/lib/rules/typed-fields";
 import { type Bound, FieldFrame } from "./field-frame";
 import { Picker } from "./picker";
 import type { PickerProps } from "./picker-props";
@@ -50,9 +50,9 @@ export function PickerField<Typed extends FieldValues, Draft>({
 export function DateTimeField<Typed extends FieldValues, Draft>({
   control,
   name,
-}: Bound<Typed, Draft, WallClock>): ReactNode {
+}: Bound<Typed, Draft, TypedStamp>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const { day, time }: WallClock = field.value;
+  const { day, time }: TypedStamp = field.value;
   const { invalid, error } = fieldState;
   const lastDay = useToday();
   return (
@@ -65,14 +65,14 @@ export function DateTimeField<Typed extends FieldValues, Draft>({
             value: day,
             invalid,
             lastDay,
-            onChange: (next) => field.onChange({ day: next, time }),
+            onChange: (next) => field.onChange({ ...field.value, day: next }),
           },
           {
             label: "Time",
             mode: "time",
             value: time,
             invalid,
-            onChange: (next) => field.onChange({ day, time: next }),
+            onChange: (next) => field.onChange({ ...field.value, time: next }),
           },
         ]}
       />

@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { type FieldValues, useFormState } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { useRoutes } from "@/hooks/routes";
 import { type CheckedForm, type CheckedFormOptions, useCheckedForm } from "@/hooks/use-checked-form";
 import { useConfirm } from "./confirm";
@@ -43,9 +43,8 @@ export function useSheetForm<Typed extends FieldValues, Draft>({
       await Promise.resolve(save(draft, finish)).finally(() => (saving.current = false));
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  usePreventRemove(form.isDirty, ({ data: { action } }) => {
     if (finished.current) return routes.dispatch(action);
     if (saving.current) return;
     confirm({

@@ -1,8 +1,7 @@
 import { z } from "zod/v3";
 import { count, note, stamp, type Stored } from "./fields";
 import type { Separators } from "./numerals";
-import type { Stamp, WallClock } from "./stamps";
-import { type Reading, typedCount, typedNote, typedStamp } from "./typed-fields";
+import { type Reading, typedCount, typedNote, type TypedStamp, typedStamp } from "./typed-fields";
 
 export const MAX_EGGS = 5000;
 export const EGG_GRADES = ["good", "cracked", "broken"] as const;
@@ -22,16 +21,12 @@ export const collectionDraft = z
 
 export type CollectionDraft = z.infer<typeof collectionDraft>;
 export type EggCollection = CollectionDraft & Stored;
-export type TypedCollection = Record<EggGrade | "note", string> & { collectedAt: WallClock };
+export type TypedCollection = Record<EggGrade | "note", string> & { collectedAt: TypedStamp };
 
-export function collectionForm(
-  shown: Stamp,
-  separators: Separators,
-  now: Date,
-): Reading<TypedCollection, CollectionDraft> {
+export function collectionForm(separators: Separators, now: Date): Reading<TypedCollection, CollectionDraft> {
   const eggs = typedCount(separators);
   return z
-    .object({ good: eggs, cracked: eggs, broken: eggs, collectedAt: typedStamp(shown, now), note: typedNote })
+    .object({ good: eggs, cracked: eggs, broken: eggs, collectedAt: typedStamp(now), note: typedNote })
     .pipe(collectionDraft);
 }
 

@@ -3,8 +3,14 @@ import { type Day, formatDay } from "./days";
 import { count, note, stamp, type Stored } from "./fields";
 import { counted, oneDecimal } from "./figures";
 import { cents, MAX_CENTS, type MoneyStyle } from "./money";
-import type { Stamp, WallClock } from "./stamps";
-import { type Reading, typedCount, typedNote, typedOptionalAmount, typedStamp } from "./typed-fields";
+import {
+  type Reading,
+  typedCount,
+  typedNote,
+  typedOptionalAmount,
+  type TypedStamp,
+  typedStamp,
+} from "./typed-fields";
 
 export const MAX_BIRDS = 100_000;
 export const ARRIVALS = ["initial", "purchase", "birth"] as const;
@@ -64,18 +70,18 @@ export type EventDraft = z.infer<typeof eventDraft>;
 export type FlockEvent = Omit<EventDraft, "recordInFinance"> & Stored & { financeEntryId: string | null };
 export type TypedEvent = Record<Sex | "unitPrice" | "note", string> & {
   type: EventType | null;
-  occurredAt: WallClock;
+  occurredAt: TypedStamp;
   recordInFinance: boolean;
 };
 
-export function eventForm(shown: Stamp, style: MoneyStyle, now: Date): Reading<TypedEvent, EventDraft> {
+export function eventForm(style: MoneyStyle, now: Date): Reading<TypedEvent, EventDraft> {
   const fields = z.object({
     type: eventType,
     females: typedCount(style),
     males: typedCount(style),
     unitPrice: typedOptionalAmount(style),
     recordInFinance: z.boolean(),
-    occurredAt: typedStamp(shown, now),
+    occurredAt: typedStamp(now),
     note: typedNote,
   });
   return z

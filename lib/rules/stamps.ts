@@ -14,8 +14,6 @@ export const dayOf = (stamp: Stamp): Day => stamp.slice(0, 10);
 
 export const timeOf = (stamp: Stamp): Time => stamp.slice(11, 16);
 
-export const wallClockOf = (stamp: Stamp): WallClock => ({ day: dayOf(stamp), time: timeOf(stamp) });
-
 export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 export function isStamp(text: string): boolean {

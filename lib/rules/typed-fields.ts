@@ -37,9 +37,14 @@ export function typedOptionalAmount(style: MoneyStyle): Reading<string, number |
   return readBy((typed) => (isBlank(typed) ? null : accept(cents, parseCents(typed, style))));
 }
 
-/** Untouched, the date-time stays `shown` exactly, with the offset at which it was logged. */
-export function typedStamp(shown: Stamp, now: Date): Reading<WallClock, Stamp> {
-  return readBy((typed) => {
+/** A date and a time field, with the date-time that they first showed. */
+export type TypedStamp = WallClock & { shown: Stamp };
+
+export const showStamp = (shown: Stamp): TypedStamp => ({ day: dayOf(shown), time: timeOf(shown), shown });
+
+/** Untouched, the date-time stays exactly as shown, with the offset at which it was logged. */
+export function typedStamp(now: Date): Reading<TypedStamp, Stamp> {
+  return readBy(({ shown, ...typed }) => {
     if (typed.day === dayOf(shown) && typed.time === timeOf(shown)) return shown;
     const chosen = stampAt({ day: accept(day, typed.day), time: accept(time, typed.time) });
     refuseIf(futureStampProblem(chosen, shown, now));

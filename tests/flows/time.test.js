@@ -54,3 +54,23 @@ test("today moves at midnight while the app stays open", async () => {
   await app.setClock("2026-12-01T00:00:00-03:00");
   await app.sees("Yesterday");
 });
+
+test.each([
+  ["eggs", "Add collection", { Good: 5 }],
+  ["flock", "Add flock event", { Females: 5 }],
+  ["finance", "Add entry", { Amount: 5 }],
+])(
+  "a new %s form left open overnight takes the new day, until something is typed",
+  async (tab, button, fields) => {
+    const app = await openApp({ now: "2026-11-30T23:50:00-03:00" });
+    await app.tab(tab);
+    await app.press(button);
+    await app.seesValue("Date", "2026-11-30");
+    await app.resumeAt("2026-12-01T06:00:00-03:00");
+    await app.seesValue("Date", "2026-12-01");
+    await app.fill(fields);
+    await app.resumeAt("2026-12-02T06:00:00-03:00");
+    await app.finish();
+    await (tab === "finance" ? app.seesRows("finance.row", /^1 /) : app.sees("Yesterday"));
+  },
+);

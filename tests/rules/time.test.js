@@ -1,8 +1,8 @@
 import { daysIn, isDay, rangeOfMonth } from "@/lib/rules/days";
 import { occurrenceDates } from "@/lib/rules/finance";
 import { rangeOfPeriod } from "@/lib/rules/periods";
-import { isStamp, stampAt, stampOf, wallClockOf } from "@/lib/rules/stamps";
-import { typedStamp } from "@/lib/rules/typed-fields";
+import { isStamp, stampAt, stampOf } from "@/lib/rules/stamps";
+import { showStamp, typedStamp } from "@/lib/rules/typed-fields";
 
 test.each([
   ["America/Sao_Paulo", "2026-04-01T00:30:59Z", "2026-03-31T21:30:00-03:00"],
@@ -24,7 +24,7 @@ test("a time that summer time skipped stays as typed", () => {
 test("an untouched date-time is kept exactly, even if it is ahead of the clock", () => {
   setTimeZone("America/Los_Angeles");
   const shown = "2026-04-12T07:00:00+08:00";
-  expect(typedStamp(shown, new Date("2020-01-01")).parse(wallClockOf(shown))).toBe(shown);
+  expect(typedStamp(new Date("2020-01-01")).parse(showStamp(shown))).toBe(shown);
 });
 
 test.each([
@@ -33,7 +33,8 @@ test.each([
   [{ day: "2026-04-12", time: "" }, "That is not a time of day"],
 ])("%j is refused", (typed, message) => {
   expect(
-    typedStamp("2026-12-15T18:00:00-03:00", new Date("2027-01-01")).safeParse(typed).error.issues[0].message,
+    typedStamp(new Date("2027-01-01")).safeParse({ ...typed, shown: "2026-12-15T18:00:00-03:00" }).error
+      .issues[0].message,
   ).toBe(message);
 });
 
