@@ -7,6 +7,7 @@ const LAYERS = [
   "components/!(ui)/**",
   "components/ui",
   "hooks",
+  "lib/backup",
   "lib/alerts",
   "lib/db",
   "lib/rules",

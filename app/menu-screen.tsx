@@ -10,7 +10,7 @@ import { useRoutes } from "@/hooks/routes";
 const DESTINATIONS = [
   { label: "Reminders", hint: "Feeding, medication and cleaning", icon: Bell, accent: "eggs" },
   { label: "Reports", hint: "Laying, flock and profit over time", icon: ChartColumn, accent: "rate" },
-  { label: "Settings", hint: "Currency and your data", icon: Settings, accent: "primary" },
+  { label: "Settings", hint: "Currency, backup and reset", icon: Settings, accent: "primary" },
 ] as const;
 
 export function MenuScreen(): ReactNode {

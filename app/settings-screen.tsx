@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import Coins from "lucide-react-native/icons/coins";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { BackupCard } from "@/components/settings/backup-card";
 import { Card, Section } from "@/components/ui/card";
 import { MenuRow } from "@/components/ui/rows";
 import { Screen, ScrollingPage } from "@/components/ui/screen";
@@ -25,6 +26,9 @@ export function SettingsScreen(): ReactNode {
               onPress={() => routes.navigate("CurrencyForm")}
             />
           </Card>
+        </Section>
+        <Section title="Backup">
+          <BackupCard />
         </Section>
         <Section title="Start again">
           <Card>

@@ -1,4 +1,7 @@
 import type { InfiniteData } from "@tanstack/react-query";
+import { deleteSharedCopy } from "@/lib/backup/handover";
+import type { Progress } from "@/lib/backup/progress";
+import { restoreBackup } from "@/lib/backup/restore";
 import type { Writer } from "@/lib/db/connection";
 import { deleteCollection, saveCollection } from "@/lib/db/eggs";
 import { farm } from "@/lib/db/farm";
@@ -8,6 +11,7 @@ import { deleteEntry, type EntryDeletion, saveEntry } from "@/lib/db/finance";
 import { deleteEvent, type LinkedFate, saveEvent } from "@/lib/db/flock";
 import { deleteReminder, saveReminder, switchReminder } from "@/lib/db/reminders";
 import { eraseEverything, saveCurrencySymbol } from "@/lib/db/settings";
+import type { Backup } from "@/lib/rules/backup";
 import type { CollectionDraft } from "@/lib/rules/eggs";
 import type { EntryDraft } from "@/lib/rules/finance";
 import type { EventDraft } from "@/lib/rules/flock";
@@ -100,5 +104,10 @@ export function resetAllData(): Promise<void> {
   return replaceEverything(async (sql) => {
     await eraseEverything(sql);
     await deleteSetAsideFiles();
+    deleteSharedCopy();
   });
+}
+
+export function replaceAllData(backup: Backup, progress: Progress): Promise<void> {
+  return replaceEverything((sql) => restoreBackup(sql, backup, progress));
 }

@@ -9,7 +9,13 @@ import { Problem } from "./problem";
 import { Sheet } from "./sheet";
 
 export type Answer = { label: string; variant?: ButtonVariant; run(): unknown };
-export type Question = { title: string; hint: string; answers: Answer[]; cancelLabel?: string };
+export type Question = {
+  title: string;
+  hint: string;
+  detail?: ReactNode;
+  answers: Answer[];
+  cancelLabel?: string;
+};
 
 const Ask = createContext<(question: Question) => void>(() => {
   throw new Error("There is no ConfirmScope around this screen");
@@ -19,7 +25,7 @@ const Ask = createContext<(question: Question) => void>(() => {
 export const useConfirm = (): ((question: Question) => void) => use(Ask);
 
 function ConfirmSheet({ question, close }: { question: Question; close(): void }): ReactNode {
-  const { title, hint, answers, cancelLabel = "Cancel" } = question;
+  const { title, hint, detail, answers, cancelLabel = "Cancel" } = question;
   const { run, problem } = useAttempt();
   // Through `run`, so that an act under way cannot seem to have been cancelled.
   const cancel = () => void run(close);
@@ -47,6 +53,7 @@ function ConfirmSheet({ question, close }: { question: Question; close(): void }
         contentContainerClassName="gap-4 p-6"
       >
         <Notice icon={TriangleAlert} accent="loss" title={title} hint={hint} />
+        {detail}
         <Problem message={problem} />
         <View className={share ? "flex-row-reverse flex-wrap gap-3" : "gap-3"}>
           {answers.map((answer) => (

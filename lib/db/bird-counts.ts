@@ -4,12 +4,14 @@ import {
   type Birds,
   describeShortage,
   type EventType,
+  type FlockEvent,
   type Shortage,
   shortSex,
 } from "@/lib/rules/flock";
 import { Refusal } from "@/lib/rules/refusal";
 import { minuteOf } from "@/lib/rules/stamps";
 import type { Reader } from "./connection";
+import { flockEvents } from "./tables";
 
 export type ActiveBirds = Birds & { hasEvents: boolean };
 export type EventTypeTotal = Birds & { type: EventType };
@@ -57,4 +59,9 @@ async function findShortage(sql: Reader): Promise<Shortage | undefined> {
 export async function refuseShortage(sql: Reader): Promise<void> {
   const shortage = await findShortage(sql);
   if (shortage) throw new Refusal(describeShortage(shortage), shortSex(shortage));
+}
+
+/** The same rule, for a history that is not stored. */
+export function findShortageAmong(sql: Reader, events: readonly FlockEvent[]): Promise<Shortage | undefined> {
+  return findShortage(flockEvents.pretend(sql, events));
 }

@@ -22,26 +22,33 @@ export type Table<Row> = {
   /** Inserts or updates by id, in one statement however many there are. */
   put(sql: Writer, rows: readonly Row[]): Promise<void>;
   remove(sql: Writer, id: string): Promise<void>;
+  /** A reader whose queries see these rows in place of the table's, with nothing stored. They bind `?` only. */
+  pretend(sql: Reader, rows: readonly Row[]): Reader;
 };
 
-function upsertSource<Row>({ name, columns, stamp }: Layout<Row>): string {
+/** The stored columns, and a SELECT that makes them from one bound JSON array of rows. */
+function fromJson<Row>({ columns, stamp }: Layout<Row>): { targets: string[]; select: string } {
   const values = new Map<string, string>(columns.map((column, index) => [column, `value ->> ${index}`]));
   if (stamp) {
     values.set("day", `substr(${values.get(stamp)}, 1, 10)`);
     values.set("minute", `unixepoch(${values.get(stamp)}) / 60`);
   }
-  const targets = [...values.keys()];
-  const updates = targets
-    .filter((column) => column !== "id")
-    .map((column) => `${column} = excluded.${column}`);
-  return `INSERT INTO ${name} (${targets.join()}) SELECT ${[...values.values()].join()} FROM json_each(?)
-          WHERE true ON CONFLICT (id) DO UPDATE SET ${updates.join()}`;
+  return { targets: [...values.keys()], select: `SELECT ${[...values.values()].join()} FROM json_each(?)` };
 }
 
 export function defineTable<Row>(layout: Layout<Row>): Table<Row> {
   const { name, columns, alsoRead } = layout;
   const fields = [...columns, ...(alsoRead ? [alsoRead] : [])].join();
-  const upsert = upsertSource(layout);
+  const { targets, select } = fromJson(layout);
+  const updates = targets
+    .filter((column) => column !== "id")
+    .map((column) => `${column} = excluded.${column}`);
+  // SQLite needs the WHERE to tell this ON from a join's.
+  const upsert = `INSERT INTO ${name} (${targets.join()}) ${select} WHERE true
+                  ON CONFLICT (id) DO UPDATE SET ${updates.join()}`;
+  const shadow = `WITH ${name} (${targets.join()}) AS MATERIALIZED (${select})`;
+  const toJson = (rows: readonly Row[]) =>
+    JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
   return {
     name,
     fields,
@@ -50,9 +57,12 @@ export function defineTable<Row>(layout: Layout<Row>): Table<Row> {
       if (row === undefined) throw new Refusal("This record has been deleted");
       return row;
     },
-    put: (sql, rows) =>
-      sql.run(upsert, JSON.stringify(rows.map((row) => columns.map((column) => row[column])))),
+    put: (sql, rows) => sql.run(upsert, toJson(rows)),
     remove: (sql, id) => sql.run(`DELETE FROM ${name} WHERE id = ?`, id),
+    pretend: (sql, rows) => ({
+      all: (source, ...params) => sql.all(`${shadow} ${source}`, toJson(rows), ...params),
+      one: (source, ...params) => sql.one(`${shadow} ${source}`, toJson(rows), ...params),
+    }),
   };
 }
 

@@ -77,7 +77,14 @@ async function tour(app, hasRecords, look) {
     await look(`reports, ${period}`);
   }
   await app.open("Settings");
+  const file = { name: "farm.json", mimeType: "application/json", text: JSON.stringify(season) };
+  await app.pickFile({ ...file, text: file.text.replace('"good":56', '"good":-1') });
+  await app.seesError("Egg collection 1");
   await look("settings");
+  await app.pickFile(file);
+  await app.sees("Restore this backup?");
+  await look("restore question");
+  await app.finish("Cancel");
   await lookAtForm("currency", "Currency symbol");
   await lookAtForm("reset", "Reset all data");
 }

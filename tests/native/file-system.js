@@ -29,10 +29,23 @@ class Entry {
   }
 }
 
-export class File extends Entry {}
+export class File extends Entry {
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+
+  bytes = () => fs.promises.readFile(this.path);
+  write = (content) => fs.writeFileSync(this.path, content);
+}
 
 export class Directory extends Entry {
+  create = () => fs.mkdirSync(this.path);
+
   list() {
     return fs.readdirSync(this.path).map((name) => new File(this, name));
   }
 }
+
+export const Paths = {
+  cache: new Directory(pathToFileURL(fs.mkdtempSync(path.join(process.env.QUAIL_SCRATCH, "cache-")))),
+};

@@ -14,6 +14,8 @@ jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }));
 
 jest.mock("expo-notifications/build/NotificationScheduler", () => require("./notifications").scheduler);

@@ -49,10 +49,7 @@ test("acceptance 11: denied, the reminder is saved under the banner, which clear
 test("acceptance 12: a reset cancels the scheduled alerts", async () => {
   const app = await openApp({ records: { reminders: [reminder()] } });
   await hasTriggers(app, expect.anything());
-  await app.open("Settings");
-  await app.press("Reset all data");
-  await app.fill({ "Type RESET to confirm": "reset" });
-  await app.finish("Reset");
+  await app.reset();
   await hasTriggers(app);
 });
 

@@ -149,10 +149,7 @@ describe("trouble", () => {
     const aside = folder().find((name) => name.startsWith("damaged-"));
     expect(readFileSync(path.join(path.dirname(FARM_FILE), aside)).equals(file)).toBe(true);
 
-    await app.open("Settings");
-    await app.press("Reset all data");
-    await app.fill({ "Type RESET to confirm": "reset" });
-    await app.finish("Reset");
+    await app.reset();
     expect(folder()).toEqual(["farm.db"]);
   });
 

@@ -61,6 +61,13 @@ function asBreeder(driver) {
       await driver.press(name);
     },
 
+    async reset() {
+      await app.open("Settings");
+      await driver.press("Reset all data");
+      await app.fill({ "Type RESET to confirm": "reset" });
+      await app.finish("Reset");
+    },
+
     async logEggs(fields) {
       await driver.tab("eggs");
       await driver.press("Add collection");

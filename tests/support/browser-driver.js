@@ -1,4 +1,5 @@
 // Drives the web build in Chromium, at phone size. Any request that leaves the app's address fails the test.
+const { readFileSync } = require("node:fs");
 const { launchChromium } = require("../../scripts/chromium");
 const { asBreeder, DEFAULTS } = require("./breeder");
 const { databaseBytes } = require("./farm-file");
@@ -111,6 +112,22 @@ async function openApp({ records, file, textScale = 1, ...options } = {}) {
     chartSummaries: () =>
       inFront(page.locator("[role=img]")).evaluateAll((charts) => charts.map((chart) => chart.ariaLabel)),
     sheetCount: () => page.locator("[role=dialog]").count(),
+
+    async saveFile() {
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        byRole("button", "Save backup").click(),
+      ]);
+      return { name: download.suggestedFilename(), text: readFileSync(await download.path(), "utf8") };
+    },
+
+    async pickFile({ name, mimeType, text }) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        byRole("button", "Restore backup").click(),
+      ]);
+      await chooser.setFiles({ name, mimeType, buffer: Buffer.from(text) });
+    },
 
     setClock: (now) => page.clock.setFixedTime(new Date(now)),
 

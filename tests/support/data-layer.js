@@ -11,3 +11,6 @@ export * as tables from "@/lib/db/tables";
 export * from "@/lib/rules/periods";
 export * from "@/lib/rules/stamps";
 export { defaultDatabaseDirectory } from "expo-sqlite";
+export * from "@/lib/backup/check";
+export * from "@/lib/backup/restore";
+export * from "@/lib/backup/save";

@@ -119,7 +119,7 @@ const applyToApp = (sql, kind, { id, draft, fate, reach }, now) =>
 
 const bare = (rate) => rate.text.replace("%", "");
 
-async function figuresInApp(sql, now, months) {
+export async function figuresInApp(sql, now, months) {
   const today = localDay(now);
   const { females, males } = await data.readActiveBirds(sql, now);
   const { days, firstCollection } = await data.readLaying(sql, data.rangeOfPeriod("30 days", today));

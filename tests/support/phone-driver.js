@@ -1,6 +1,7 @@
 // Drives the whole app under a phone preset, on a real SQLite file.
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { pathToFileURL } from "node:url";
 import { deserialize } from "node:v8";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import {
@@ -13,6 +14,9 @@ import {
   waitFor,
   within,
 } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import { AppState, Platform } from "react-native";
 import "react-native-css-interop/dist/runtime/components";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
@@ -167,6 +171,25 @@ export async function openApp({ records, file, ...options } = {}) {
     chartSummaries: async () => screen.queryAllByRole("img").map((chart) => chart.props["aria-label"]),
     sheetCount: async () =>
       screen.root.findAll((node) => node.type === "View" && node.props.role === "dialog").length,
+
+    async saveFile() {
+      shareAsync.mockClear();
+      await pressRole("button", "Save backup");
+      await eventually(() => expect(shareAsync).toHaveBeenCalled());
+      const shared = new File(shareAsync.mock.lastCall[0]);
+      return { name: shared.name, text: readFileSync(shared.path, "utf8") };
+    },
+
+    async pickFile({ name, mimeType, text }) {
+      const picked = path.join(process.env.QUAIL_SCRATCH, `${crypto.randomUUID()}-${name}`);
+      writeFileSync(picked, text);
+      getDocumentAsync.mockResolvedValue({
+        canceled: false,
+        assets: [{ name, mimeType, uri: pathToFileURL(picked).href }],
+      });
+      await pressRole("button", "Restore backup");
+      return picked;
+    },
 
     setClock: async (now) => freezeDate(now),
 

@@ -1,0 +1,239 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import * as fc from "fast-check";
+import fixtureRecords from "../fixtures/farm-v1.records.json";
+import season from "../fixtures/season.json";
+import { hooks } from "../native/sqlite";
+import * as data from "../support/data-layer";
+import { eggs } from "../support/drafts";
+import { figuresInApp, history, play, ZONES } from "../support/histories";
+import { collection, event, reminder } from "../support/records";
+import { everyRow, inspect, scratchDatabase } from "../support/scratch-database";
+
+const VERSION_1 = readFileSync(path.join(__dirname, "../fixtures/backup-v1.json"), "utf8");
+const ignore = () => {};
+
+const asFile = (content) => ({ size: Buffer.byteLength(content), bytes: async () => Buffer.from(content) });
+const saved = async (database) => Buffer.from(await database.read((sql) => data.composeBackup(sql, ignore)));
+
+async function restore(database, content, progress = ignore) {
+  const backup = await data.checkBackup(database, asFile(content), progress);
+  await database.write((sql) => data.restoreBackup(sql, backup, progress));
+  return database;
+}
+
+function edited(change) {
+  const backup = JSON.parse(VERSION_1);
+  change(backup);
+  return JSON.stringify(backup);
+}
+
+test("a version 1 file restores whole", async () => {
+  const { settings, reminders, ...lists } = fixtureRecords;
+  const again = JSON.parse(await saved(await restore(scratchDatabase(), VERSION_1)));
+  expect(again).toMatchObject({ ...lists, settings: { currencySymbol: settings.currencySymbol } });
+  expect(again.reminders).toEqual(reminders.map(({ notificationIds, ...kept }) => kept));
+});
+
+test("the sample farm is saved as it was restored, with progress on the way", async () => {
+  const fractions = [];
+  const database = await restore(scratchDatabase(), JSON.stringify(season), (fraction) =>
+    fractions.push(fraction),
+  );
+  expect(JSON.parse(await saved(database))).toEqual(season);
+  expect(fractions.filter((fraction) => fraction === 1)).toHaveLength(2);
+  expect(fractions.length).toBeGreaterThan(6);
+});
+
+test("save, reset and restore gives back every record and figure, in another zone", async () => {
+  hooks.afterOpen = (sqlite) => sqlite.pragma("synchronous = OFF");
+  const texts = fc.array(fc.string({ unit: "grapheme", minLength: 1, maxLength: 12 }), {
+    minLength: 3,
+    maxLength: 3,
+  });
+  const property = fc.asyncProperty(
+    history,
+    fc.shuffledSubarray(ZONES, { minLength: 2 }),
+    texts,
+    async (steps, [home, away], notes) => {
+      const database = scratchDatabase();
+      await play(database, steps, home);
+      const now = new Date(Date.parse(steps.start) + 30 * 86_400_000);
+      await database.write(async (sql) => {
+        for (const note of notes) await data.saveCollection(sql, eggs(data.stampOf(now), 1, { note }), now);
+        await data.saveReminder(sql, reminder({ title: `Feed ${notes[0]}` }), now);
+        await data.saveReminder(
+          sql,
+          reminder({ recurrence: "once", startDate: "2000-01-01" }),
+          new Date("1999-01-01"),
+        );
+        await data.switchReminder(sql, (await data.readReminders(sql))[0].id, false);
+        await data.saveCurrencySymbol(sql, "৳");
+      });
+      setTimeZone(away);
+      const snapshot = async () => [
+        everyRow(database.file),
+        await database.read((sql) => figuresInApp(sql, now, [steps.start.slice(0, 7)])),
+      ];
+
+      const [before, file] = [await snapshot(), await saved(database)];
+      await database.write(data.eraseEverything);
+      await restore(database, file);
+      expect(await snapshot()).toEqual(before);
+    },
+  );
+  await fc.assert(property, { seed: 11, numRuns: 16, endOnFailure: true, unbiased: true });
+});
+
+test("a write that comes during a save is wholly after it", async () => {
+  const database = await restore(scratchDatabase(), JSON.stringify(season));
+  const [file] = await Promise.all([saved(database), database.write(data.eraseEverything)]);
+  expect(JSON.parse(file)).toEqual(season);
+});
+
+const sortedKeys = (_key, value) =>
+  value?.constructor === Object
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b)))
+    : value;
+
+test.each([
+  ["a byte-order mark", `\ufeff${VERSION_1}`],
+  ["CRLF", VERSION_1.replaceAll("\n", "\r\n")],
+  ["tabs and sorted keys", JSON.stringify(JSON.parse(VERSION_1), sortedKeys, "\t")],
+  [
+    "escaped non-ASCII text",
+    VERSION_1.replace(/[^\0-\x7f]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`),
+  ],
+  ["an unknown key", edited((backup) => (backup.eggCollections[0].weight = 11))],
+])("the same file with %s restores the same", async (_name, variant) => {
+  const [plain, changed] = [
+    await restore(scratchDatabase(), VERSION_1),
+    await restore(scratchDatabase(), variant),
+  ];
+  expect(everyRow(changed.file)).toEqual(everyRow(plain.file));
+});
+
+test("records from beyond this phone's clock are restored", async () => {
+  const ahead = edited((backup) => backup.eggCollections.push(collection("2999-01-01T07:00:00+14:00", 4999)));
+  expect(await (await restore(scratchDatabase(), ahead)).read(data.readBestDay)).toEqual({
+    day: "2999-01-01",
+    eggs: 4999,
+  });
+});
+
+const ID = "\\(id [0-9a-f-]{36}\\)";
+
+test.each([
+  ["an empty file", "", "is empty"],
+  ["a truncated file", VERSION_1.slice(0, 900), "cut short"],
+  ["other text", "Date,Eggs\n", "not a Quail Farm backup"],
+  ["other JSON", '{"format":"hen-log"}', "not a Quail Farm backup"],
+  ["a photo", Buffer.from([0xff, 0xd8, 0xff, 0xe0]), "not whole UTF-8 text"],
+  ["Latin-1", Buffer.from(VERSION_1.replace("Layer mash", "Maïs"), "latin1"), "another encoding"],
+  ["a newer file", edited((backup) => (backup.version = 2)), "newer version"],
+  ["a missing list", edited((backup) => delete backup.flockEvents), "flockEvents: This list is missing"],
+  [
+    "65 reminders",
+    edited((backup) => (backup.reminders = Array.from({ length: 65 }, () => reminder()))),
+    "room for 64",
+  ],
+  ["a null record", edited((backup) => (backup.reminders[1] = null)), "Reminder 2: This is not a record"],
+  [
+    "an impossible date-time",
+    edited((backup) => (backup.eggCollections[1].collectedAt = "2026-02-30T07:00:00-03:00")),
+    `Egg collection 2 ${ID}, collectedAt: .*not a real date`,
+  ],
+  [
+    "an impossible date",
+    edited((backup) => (backup.financeEntries[2].date = "2026-13-01")),
+    `Finance entry 3 ${ID}, date: .*not a real date`,
+  ],
+  [
+    "a part of a cent",
+    edited((backup) => (backup.financeEntries[2].amountCents = 0.5)),
+    "Finance entry 3 .*amountCents: .*whole number of cents",
+  ],
+  [
+    "too many eggs",
+    edited((backup) => (backup.eggCollections[0].good = 5000)),
+    "Egg collection 1 .*at most 5,000",
+  ],
+  [
+    "a repeated id",
+    edited((backup) => backup.flockEvents.push(backup.flockEvents[2])),
+    `Flock event 8 ${ID}: It repeats the id of number 3`,
+  ],
+  [
+    "a link to no entry",
+    edited((backup) => backup.financeEntries.shift()),
+    `Flock event 2 ${ID}: Its linked finance entry is missing`,
+  ],
+  [
+    "a link to no event",
+    edited((backup) => backup.flockEvents.splice(1, 1)),
+    `Finance entry 1 ${ID}: Its linked flock event is missing`,
+  ],
+  [
+    "a one-way link",
+    edited((backup) => (backup.financeEntries[0].flockEventId = null)),
+    "Flock event 2 .*not linked back",
+  ],
+  [
+    "a pair that disagrees",
+    edited((backup) => backup.financeEntries[0].amountCents++),
+    "Finance entry 1 .*differs",
+  ],
+  [
+    "a flock that goes negative",
+    edited((backup) => backup.flockEvents.push(event("death", "2026-12-01T09:00:00-03:00", 0, 11))),
+    `Flock event 8 ${ID}: This would leave fewer than 0 birds\n.*1 male on 1 Dec 2026`,
+  ],
+])("%s is refused with its cause, and nothing changes", async (_name, content, cause) => {
+  const database = await restore(scratchDatabase(), VERSION_1);
+  const before = readFileSync(database.file);
+  await expect(restore(database, content)).rejects.toThrow(new RegExp(cause));
+  expect(readFileSync(database.file).equals(before)).toBe(true);
+});
+
+test("a file over 100 MB is refused before it is read", async () => {
+  const bytes = jest.fn();
+  await expect(data.checkBackup(scratchDatabase(), { size: 100_000_001, bytes }, ignore)).rejects.toThrow(
+    "over 100 MB",
+  );
+  expect(bytes).not.toHaveBeenCalled();
+});
+
+test("a fault at any statement of a restore, or a full disk, leaves the old data whole", async () => {
+  const database = await restore(scratchDatabase(), VERSION_1);
+  const before = everyRow(database.file);
+  const backup = await data.checkBackup(
+    database,
+    asFile(JSON.stringify({ ...season, reminders: [reminder()] })),
+    ignore,
+  );
+  const attempt = () =>
+    database
+      .write((sql) => data.restoreBackup(sql, backup, ignore))
+      .then(
+        () => "restored",
+        ({ message }) => message,
+      );
+
+  await database.close(() => void (hooks.afterOpen = (sqlite) => sqlite.pragma("max_page_count = 40")));
+  expect(await attempt()).toMatch("disk is full");
+  hooks.afterOpen = null;
+
+  let failing = 0;
+  for (let outcome; outcome !== "restored";) {
+    expect(everyRow(database.file)).toEqual(before);
+    let count = 0;
+    failing++;
+    hooks.beforeStatement = () => {
+      if (++count === failing) throw new Error("disk I/O error");
+    };
+    outcome = await attempt();
+  }
+  expect(failing).toBeGreaterThan(13);
+  expect(everyRow(database.file).eggCollections).toHaveLength(season.eggCollections.length);
+  expect(inspect(database.file, (sqlite) => sqlite.pragma("integrity_check", { simple: true }))).toBe("ok");
+});
