@@ -18,7 +18,7 @@ export const useBackupProgress = create<{ stage: BackupStage | null; percent: nu
 async function showing<T>(stage: BackupStage, work: (progress: Progress) => Promise<T>): Promise<T> {
   useBackupProgress.setState({ stage, percent: 0 });
   try {
-    return await work((fraction) => useBackupProgress.setState({ percent: 5 * Math.floor(fraction * 20) }));
+    return await work((fraction) => useBackupProgress.setState({ percent: 10 * Math.floor(fraction * 10) }));
   } finally {
     useBackupProgress.setState({ stage: null });
   }

@@ -2,7 +2,7 @@
 export type Progress = (fraction: number) => void;
 
 /** Long work goes in batches of this many records, so that the screen can be drawn between them. */
-export const BATCH_SIZE = 500;
+export const BATCH_SIZE = 1000;
 
 export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
   for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);

@@ -19,19 +19,30 @@ const lineOf = ({ rowid, ...record }: Row): string =>
   JSON.stringify("enabled" in record ? { ...record, enabled: Boolean(record.enabled) } : record);
 
 /** In the order of entry, which a restore keeps: it decides the order of records within one minute. */
-async function listText(sql: Reader, list: ListName, finished: (count: number) => void): Promise<string> {
-  const source = `SELECT rowid, ${TABLES[list].fields} FROM ${list} WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_SIZE}`;
-  const batches: string[] = [];
-  let rows = await sql.all<Row>(source, 0);
-  for (let last = rows.at(-1); last; last = rows.at(-1)) {
-    batches.push(rows.map(lineOf).join(",\n"));
-    finished(rows.length);
-    rows = await sql.all<Row>(source, last.rowid);
-  }
-  return `"${list}": [\n${batches.join(",\n")}\n]`;
+function readBatch(sql: Reader, list: ListName, after: number): Promise<Row[]> {
+  return sql.all(
+    `SELECT rowid, ${TABLES[list].fields} FROM ${list} WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_SIZE}`,
+    after,
+  );
 }
 
-/** The whole file, one record to a line. As one job in the queue, it sees no write begin or end. */
+function joinChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const size = sumOf(chunks, ({ length }) => length);
+  if (size > MAX_BACKUP_BYTES)
+    throw new Refusal("The backup would be over 100 MB, which is more than can be restored");
+  const bytes = new Uint8Array(size);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * The whole file, one record to a line. It is encoded in batches, since all at once would freeze the screen.
+ * As one job in the queue, it sees no write begin or end.
+ */
 export async function composeBackup(sql: Reader, progress: Progress): Promise<Uint8Array<ArrayBuffer>> {
   const { currencySymbol } = await readSettings(sql);
   const holdings = await readHoldings(sql);
@@ -39,15 +50,21 @@ export async function composeBackup(sql: Reader, progress: Progress): Promise<Ui
     sumOf(LISTS, (list) => holdings[list]),
     progress,
   );
-  const parts = [
-    `"format": "${BACKUP_FORMAT}"`,
-    `"version": ${BACKUP_VERSION}`,
-    `"settings": ${JSON.stringify({ currencySymbol })}`,
-  ];
-  for (const list of LISTS) parts.push(await listText(sql, list, finished));
+  const chunks: Uint8Array[] = [];
+  const append = (text: string) => chunks.push(new TextEncoder().encode(text));
 
-  const bytes = new TextEncoder().encode(`{\n${parts.join(",\n")}\n}\n`);
-  if (bytes.length > MAX_BACKUP_BYTES)
-    throw new Refusal("The backup would be over 100 MB, which is more than can be restored");
-  return bytes;
+  append(`{\n"format": "${BACKUP_FORMAT}",\n"version": ${BACKUP_VERSION},\n`);
+  append(`"settings": ${JSON.stringify({ currencySymbol })}`);
+  for (const list of LISTS) {
+    append(`,\n"${list}": [`);
+    let rows = await readBatch(sql, list, 0);
+    for (let last = rows.at(-1), comma = ""; last; last = rows.at(-1), comma = ",") {
+      append(`${comma}\n${rows.map(lineOf).join(",\n")}`);
+      finished(rows.length);
+      rows = await readBatch(sql, list, last.rowid);
+    }
+    append("\n]");
+  }
+  append("\n}\n");
+  return joinChunks(chunks);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 import { collectionDraft, type EggCollection } from "./eggs";
-import { stamp, textUpTo } from "./fields";
+import { stamp } from "./fields";
 import { entryDraft, type FinanceEntry } from "./finance";
 import { eventDraft, type FlockEvent } from "./flock";
 import { accept } from "./refusal";
@@ -22,32 +22,29 @@ export type Backup = { settings: { currencySymbol: string } } & { [List in ListN
 
 export const LISTS: readonly ListName[] = ["eggCollections", "flockEvents", "financeEntries", "reminders"];
 
-const id = z.string().min(1, "An id cannot be empty").pipe(textUpTo(100));
+const id = z.string().regex(/^[!-~]{1,100}$/, "An id is 1 to 100 ASCII characters, without spaces");
 const stored = z.object({ id, createdAt: stamp, updatedAt: stamp });
 const storedEvent = stored.extend({ financeEntryId: id.nullable() });
 const storedEntry = stored.extend({ seriesId: id.nullable(), flockEventId: id.nullable() });
 const storedReminder = z.object({ id, enabled: z.boolean() });
 
+// Several times faster than spreading, which counts over a hundred thousand records.
+const { assign } = Object;
+
 /** Each record passes the schema that guards its form's write. None of those reads the clock. */
 export const RECORD_READERS: { [List in ListName]: (record: object) => RecordOf[List] } = {
-  eggCollections: (record) => ({ ...accept(stored, record), ...accept(collectionDraft, record) }),
+  eggCollections: (record) => assign(accept(stored, record), accept(collectionDraft, record)),
   flockEvents(record) {
     const identity = accept(storedEvent, record);
-    const { recordInFinance, ...event } = accept(eventDraft, {
-      ...record,
-      recordInFinance: identity.financeEntryId !== null,
-    });
-    return { ...identity, ...event };
+    const recordInFinance = identity.financeEntryId !== null;
+    return assign(identity, accept(eventDraft, assign(record, { recordInFinance })));
   },
-  financeEntries(record) {
-    const { repeat, occurrences, ...entry } = accept(entryDraft, {
-      ...record,
-      repeat: "none",
-      occurrences: 1,
-    });
-    return { ...accept(storedEntry, record), ...entry };
-  },
-  reminders: (record) => ({ ...accept(storedReminder, record), ...accept(reminderDraft, record) }),
+  financeEntries: (record) =>
+    assign(
+      accept(storedEntry, record),
+      accept(entryDraft, assign(record, { repeat: "none", occurrences: 1 })),
+    ),
+  reminders: (record) => assign(accept(storedReminder, record), accept(reminderDraft, record)),
 };
 
 const RECORD_NAMES: Record<ListName, string> = {

@@ -16,8 +16,10 @@ export const FIRST_DAY: Day = "1900-01-01";
 export const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 export function isDay(text: string): boolean {
-  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
-  return new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8));
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  // Every month has 28 days, and a restore checks dates by the ten thousand.
+  const dayOfMonth = Number(text.slice(8));
+  return dayOfMonth <= 28 || new Date(`${text}T00:00:00Z`).getUTCDate() === dayOfMonth;
 }
 
 export function localDay(date: Date): Day {

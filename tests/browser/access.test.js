@@ -114,12 +114,19 @@ test.each([
 );
 
 test.each(["light", "dark"])("the trouble page and a toast are usable: %s", async (colorScheme) => {
-  const app = await openApp({ file: Buffer.alloc(8192, "?"), colorScheme, width: 320 });
+  // Without the fade, half-way through which a toast has no contrast.
+  const app = await openApp({
+    file: Buffer.alloc(8192, "?"),
+    colorScheme,
+    width: 320,
+    reducedMotion: "reduce",
+  });
   const faults = await faultsOf(app, async (look) => {
     await look("trouble");
     await app.fill({ "Type RESET to confirm": "RESET" });
     await app.press("Set aside and start again");
     await app.logEggs({ Good: 3 });
+    await app.sees("3 eggs saved");
     await look("toast");
   });
   expect(faults).toEqual({});

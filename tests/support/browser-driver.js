@@ -36,9 +36,15 @@ async function eventually(check) {
   }
 }
 
-async function openContext({ locale, width = 390, height = 780, colorScheme = "light" }) {
+async function openContext({ locale, width = 390, height = 780, colorScheme = "light", reducedMotion }) {
   [strayRequests, pageErrors] = [[], []];
-  context = await browser.newContext({ locale, colorScheme, viewport: { width, height }, hasTouch: true });
+  context = await browser.newContext({
+    locale,
+    colorScheme,
+    reducedMotion,
+    viewport: { width, height },
+    hasTouch: true,
+  });
   context.setDefaultTimeout(PATIENCE_MS);
   const isStray = ({ origin }) => origin !== site.url;
   await context.route(isStray, (route) => {
