@@ -41,8 +41,8 @@ test("the sample farm is saved as it was restored, with progress on the way", as
     fractions.push(fraction),
   );
   expect(JSON.parse(await saved(database))).toEqual(season);
-  expect(fractions.filter((fraction) => fraction === 1)).toHaveLength(2);
-  expect(fractions.length).toBeGreaterThan(6);
+  const afterEachList = [1000, 1138, 1543].map((records) => records / 1543);
+  expect(fractions).toEqual([...afterEachList, ...afterEachList]);
 });
 
 test("save, reset and restore gives back every record and figure, in another zone", async () => {
