@@ -21,6 +21,8 @@ type Props<Item> = Pick<
 
 // The last row must scroll clear of the add button.
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 96 };
+// The phones' default. A browser's is twice this, which makes a long list slower to open than a short one.
+const DRAW_DISTANCE = 250;
 // Left on, this would hold the old rows in place and hide a new one above them.
 const FOLLOW_THE_TOP = { disabled: true };
 
@@ -38,6 +40,7 @@ export function RecordList<Item>({ items, header, empty, addLabel, onAdd, ...lis
               <Notice {...empty} />
             </View>
           }
+          drawDistance={DRAW_DISTANCE}
           contentContainerStyle={CONTENT_STYLE}
           maintainVisibleContentPosition={FOLLOW_THE_TOP}
           keyboardShouldPersistTaps="handled"
