@@ -2,6 +2,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
+// A web build inlines the app config, and Metro would otherwise keep an old version number in its cache.
+config.cacheVersion = JSON.stringify(require("./app.config"));
 // In a browser, SQLite is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 

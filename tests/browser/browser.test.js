@@ -54,7 +54,7 @@ test("a toast does not take a tap meant for Back", async () => {
   await app.press("Currency symbol");
   await app.finish();
   await app.sees("Currency symbol saved");
-  expect(await isInView(app.page.getByRole("button", { name: "Back" }))).toBe(true);
+  expect(await isInView(app.page.getByRole("button", { name: "Back", exact: true }))).toBe(true);
 });
 
 test("the reminders banner says that alerts need the phone app", async () => {
