@@ -12,7 +12,7 @@ const SLIDE = { duration: 140, useNativeDriver: Platform.OS !== "web" };
 
 /**
  * A row that opens on a tap, and shows a delete tile when it is swiped left.
- * The library's Swipeable mounts a dozen shared values for each row, which doubled the time to open the list.
+ * The library's Swipeable mounts a dozen shared values for each row, which slows the list.
  */
 export function SwipeRow({ recordId, testID, onPress, onDelete, children }: Props): ReactNode {
   const [offset] = useState(() => new Animated.Value(0));
